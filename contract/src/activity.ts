@@ -1,0 +1,42 @@
+import * as v from "valibot";
+
+import { Counter, Id, Instant, WallTime } from "./fields.ts";
+
+/** It carries the words that its sentence needs, so it reads after its target is gone. */
+export const ActivityEvent = v.object({
+  id: Id,
+  groupId: Id,
+  /** Its place in the feed: the group's revision when it happened. */
+  revision: Counter,
+  /** Null, as is `actorName`, once that profile is deleted. */
+  actorId: v.nullable(Id),
+  actorName: v.nullable(v.string()),
+  type: v.picklist([
+    "alarm_created",
+    "alarm_edited",
+    "alarm_deleted",
+    "answered",
+    "countdown_started",
+    "countdown_cancelled",
+    "member_joined",
+    "member_left",
+    "sound_uploaded",
+  ]),
+  /** The alarm, countdown or sound. Null when a member joins or leaves: the actor is that member. */
+  targetId: v.nullable(Id),
+  at: Instant,
+  detail: v.object({
+    /** The target's label or name at the time. */
+    label: v.optional(v.string()),
+    time: v.optional(WallTime),
+    /** Present when an edit moved the alarm. */
+    formerTime: v.optional(WallTime),
+    /** Present when an edit switched it on or off for everyone. */
+    enabled: v.optional(v.boolean()),
+    action: v.optional(v.picklist(["dismissed", "up"])),
+    durationSec: v.optional(v.number()),
+    /** The member did not leave by choice. */
+    removed: v.optional(v.boolean()),
+  }),
+});
+export type ActivityEvent = v.InferOutput<typeof ActivityEvent>;

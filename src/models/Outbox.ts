@@ -1,0 +1,33 @@
+import { routes } from "@social-clock/contract";
+import * as v from "valibot";
+
+function write<Name extends keyof typeof routes>(route: Name) {
+  return v.object({
+    route: v.literal(route),
+    input: routes[route].input as (typeof routes)[Name]["input"],
+  });
+}
+
+/** The calls that queue while offline. Managing a group needs a connection. */
+export const Write = v.variant("route", [
+  write("putAlarm"),
+  write("deleteAlarm"),
+  write("putChoice"),
+  write("postResponse"),
+  write("putPreset"),
+  write("deletePreset"),
+  write("startCountdown"),
+  write("changeCountdown"),
+]);
+export type Write = v.InferOutput<typeof Write>;
+
+export const OutboxEntry = v.object({
+  /** The idempotency key. */
+  key: v.string(),
+  write: Write,
+  /** On the server's clock. */
+  queuedAt: v.number(),
+  /** On the steady clock: a deletion waits until its Undo has gone. */
+  heldUntil: v.optional(v.number()),
+});
+export type OutboxEntry = v.InferOutput<typeof OutboxEntry>;
