@@ -12,7 +12,7 @@ export function selector<Inputs extends [object, ...unknown[]], Value>(
 ): Selector<Value> {
   const results = new WeakMap<object, { inputs: Inputs; value: Value }>();
   return (state) => {
-    const inputs = pick(state);
+    const inputs = pick(state) as Inputs;
     const last = results.get(inputs[0]);
     if (last?.inputs.every((input, index) => input === inputs[index]))
       return last.value;
