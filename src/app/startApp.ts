@@ -1,0 +1,12 @@
+import { type Core, createCore } from "../core/core";
+import type { Services } from "../core/platform/services";
+
+/** The features' work that goes on with no screen. None of it may import React. */
+const followers: ((core: Core) => void)[] = [];
+
+/** Starts the app in this process, whether or not a screen will be shown. */
+export function startApp(services: Services): Core {
+  const core = createCore(services);
+  for (const follow of followers) follow(core);
+  return core;
+}
