@@ -37,6 +37,7 @@ export function createContext(services: Services): Context {
     reachable: true,
     listening: false,
     reports: {},
+    heard: [],
     soundFiles: [],
   });
   const listeners: ((event: CoreEvent) => unknown)[] = [];

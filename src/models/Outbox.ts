@@ -29,5 +29,9 @@ export const OutboxEntry = v.object({
   queuedAt: v.number(),
   /** On the steady clock: a deletion waits until its Undo has gone. */
   heldUntil: v.optional(v.number()),
+  /** It was made on top of the queued edit before it, and falls if that one is refused. */
+  follows: v.optional(v.boolean()),
+  /** The server has taken it. It stays laid over the groups until a sync brings its result. */
+  acknowledged: v.optional(v.boolean()),
 });
 export type OutboxEntry = v.InferOutput<typeof OutboxEntry>;

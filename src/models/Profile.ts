@@ -16,18 +16,32 @@ export const Profile = v.object({
   supporter: v.boolean(),
   /** Paid for, but not yet recorded by the server. */
   pendingReceipt: v.nullable(Receipt),
-  /** What the server last heard from this device; null before registration. */
+  /** What the server is known to have heard from this device; null before registration. */
   registered: v.nullable(
-    v.object({ displayName: v.string(), deviceZone: v.string() }),
+    v.partial(
+      v.object({
+        displayName: v.string(),
+        deviceZone: v.string(),
+        pushToken: v.string(),
+      }),
+    ),
   ),
 });
 export type Profile = v.InferOutput<typeof Profile>;
 
-/** Kept in the keystore alone. */
-export const Credentials = v.object({
+const Login = v.object({
   profileId: Id,
   recoverySecret: RecoverySecret,
   deviceId: Id,
   token: v.nullable(v.string()),
+});
+
+/** Kept in the keystore alone. */
+export const Credentials = v.object({
+  ...Login.entries,
+  /** The profile that is being switched to. It counts from the moment that the store names it. */
+  incoming: v.optional(Login),
+  /** Tokens of this device's earlier profiles, until the server has been told to forget them. */
+  formerTokens: v.optional(v.array(v.string())),
 });
 export type Credentials = v.InferOutput<typeof Credentials>;

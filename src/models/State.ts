@@ -1,5 +1,6 @@
 import {
   Alarm,
+  type AlarmResponse,
   Countdown,
   GroupState,
   type ReportFields,
@@ -87,6 +88,8 @@ export interface LiveState {
   listening: boolean;
   /** What the ringing core has armed, by group id. Sync tells the server when it differs. */
   reports: Record<string, ReportFields>;
+  /** Answers that the live feed has brought ahead of a sync. */
+  heard: { groupId: string; response: AlarmResponse }[];
   /** The file keys of the sounds that are on the device. */
   soundFiles: string[];
 }

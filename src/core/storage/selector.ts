@@ -3,21 +3,31 @@ import type { State } from "../../models/State";
 export type Selector<Value> = (state: State) => Value;
 
 /**
- * A view of the state that is worked out again only when one of its inputs is no longer the
- * same object. Results hang on the first input, so they go when it does.
+ * Works `compute` out again only when one of its inputs is no longer the same object. Results
+ * hang on the first input, so they go when it does.
  */
-export function selector<Inputs extends [object, ...unknown[]], Value>(
-  pick: (state: State) => [...Inputs],
+export function memoise<Inputs extends [object, ...unknown[]], Value>(
   compute: (...inputs: Inputs) => Value,
-): Selector<Value> {
+): (...inputs: Inputs) => Value {
   const results = new WeakMap<object, { inputs: Inputs; value: Value }>();
-  return (state) => {
-    const inputs = pick(state) as Inputs;
+  return (...inputs) => {
     const last = results.get(inputs[0]);
-    if (last?.inputs.every((input, index) => input === inputs[index]))
+    if (
+      last?.inputs.length === inputs.length &&
+      last.inputs.every((input, index) => input === inputs[index])
+    )
       return last.value;
     const value = compute(...inputs);
     results.set(inputs[0], { inputs, value });
     return value;
   };
+}
+
+/** A memoised view of the parts of the state that `pick` names. */
+export function selector<Inputs extends [object, ...unknown[]], Value>(
+  pick: (state: State) => [...Inputs],
+  compute: (...inputs: Inputs) => Value,
+): Selector<Value> {
+  const memoised = memoise(compute);
+  return (state) => memoised(...(pick(state) as Inputs));
 }

@@ -1,0 +1,94 @@
+import { type Alarm, parseRequest } from "@social-clock/contract";
+import { current } from "immer";
+import type * as v from "valibot";
+
+import { OutboxEntry, type Write } from "../../models/Outbox";
+import type { State } from "../../models/State";
+import type { Context } from "../context";
+import type { Recipe } from "../storage/store";
+import { refusedNotice } from "./notices";
+import { countdownToJoin } from "./overlay";
+import { groupsOf } from "./view";
+import { neededVersion, targetId, targetIn, versionIn } from "./writes";
+
+export interface EnqueueOptions {
+  /** On the steady clock. Until then the write shows but is not sent, and `withdraw` takes it back. */
+  heldUntil?: number;
+  /** The row that a form was opened with, which may have been an edit of mine that was since refused. */
+  basedOn?: Pick<Alarm, "version" | "updatedBy">;
+}
+
+/** Puts an entry behind my own queued edits of the same thing, so that it cannot conflict with them. */
+function inLine(state: State, entry: OutboxEntry): OutboxEntry {
+  const { write } = entry;
+  const { groupId } = write.input;
+  const needed = neededVersion(write);
+  const confirmed = versionIn(state.groups[groupId], write);
+  const shown = versionIn(groupsOf(state)[groupId], write);
+  if (needed === null || needed < confirmed || shown <= confirmed) return entry;
+  const input = { ...write.input, expectedVersion: shown };
+  return { ...entry, write: { ...write, input } as Write, follows: true };
+}
+
+/** Someone else's edit has taken the version that mine would have had, so the server could not tell them apart. */
+function lostItsBase(
+  state: State,
+  write: Write,
+  basedOn: EnqueueOptions["basedOn"],
+): boolean {
+  const row = targetIn(groupsOf(state)[write.input.groupId], write);
+  if (!basedOn || !row || !("updatedBy" in row)) return false;
+  const me = state.profile?.id;
+  return (
+    row.version === basedOn.version &&
+    basedOn.updatedBy === me &&
+    row.updatedBy !== me
+  );
+}
+
+/**
+ * The recipe that queues a shared write, which shows at once. It throws an "invalid" `Refusal`
+ * for a write that could not be read back from storage.
+ */
+export function enqueue(
+  { newId, time }: Pick<Context, "newId" | "time">,
+  request: v.InferInput<typeof Write>,
+  { heldUntil, basedOn }: EnqueueOptions = {},
+): Recipe {
+  const asStored = JSON.stringify({
+    key: newId(),
+    write: request,
+    queuedAt: time.server(),
+    heldUntil,
+  });
+  const entry = parseRequest(OutboxEntry, JSON.parse(asStored));
+  const { write } = entry;
+  const now = time.wall();
+
+  return (draft) => {
+    const state = current(draft);
+    const group = groupsOf(state)[write.input.groupId];
+    if (write.route === "startCountdown" && countdownToJoin(group, write.input))
+      return;
+    if (lostItsBase(state, write, basedOn))
+      draft.notices.push(refusedNotice(state, entry, "stale_version", now));
+    else draft.outbox.push(inLine(state, entry));
+  };
+}
+
+/** Undoes the held deletion of an alarm or saved timer. False if it has already gone out. */
+export async function withdraw(
+  { store }: Pick<Context, "store">,
+  id: string,
+): Promise<boolean> {
+  let inTime = false;
+  await store.save(({ outbox }) => {
+    const index = outbox.findIndex(
+      ({ write, heldUntil }) =>
+        heldUntil !== undefined && targetId(write) === id,
+    );
+    inTime = index >= 0;
+    if (inTime) outbox.splice(index, 1);
+  });
+  return inTime;
+}
