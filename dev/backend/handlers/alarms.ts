@@ -1,0 +1,112 @@
+import {
+  type Alarm,
+  choiceId,
+  isAnswer,
+  isFor,
+  limits,
+  Refusal,
+  reportId,
+  responseOf,
+  supersedes,
+  wallTimeOf,
+} from "@social-clock/contract";
+import isEqual from "fast-deep-equal";
+
+import { asEditor, asMember, found, type Handlers } from "../context";
+import { revise } from "../revisions";
+import { checkNew, checkVersion, stamp } from "./editing";
+
+function describe(alarm: Alarm, former = alarm) {
+  const time = wallTimeOf(alarm);
+  const formerTime = wallTimeOf(former);
+  return {
+    label: alarm.label,
+    time,
+    ...(formerTime !== time && { formerTime }),
+    ...(former.enabled !== alarm.enabled && { enabled: alarm.enabled }),
+  };
+}
+
+export const alarmHandlers = {
+  putAlarm(context, { expectedVersion, ...fields }) {
+    const { stored } = asEditor(context, fields.groupId);
+    const held = stored.alarms[fields.id];
+    checkVersion(held, expectedVersion);
+    if (!held) checkNew(context, stored, "alarms", fields.id);
+    const change = revise(context, stored);
+    const alarm = change.put("alarms", {
+      ...fields,
+      ...stamp(context, held),
+      memberIds:
+        fields.memberIds &&
+        [...new Set(fields.memberIds)].filter((id) => id in stored.members),
+      revision: stored.revision,
+    });
+    const type = held ? "alarm_edited" : "alarm_created";
+    change.announce(type, alarm.id, describe(alarm, held));
+    return alarm;
+  },
+
+  deleteAlarm(context, { groupId, id, expectedVersion }) {
+    const { stored } = asEditor(context, groupId);
+    const alarm = stored.alarms[id];
+    if (!alarm) return {};
+    checkVersion(alarm, expectedVersion);
+    const change = revise(context, stored);
+    change.remove("alarms", (row) => row.id === id);
+    change.announce("alarm_deleted", id, describe(alarm));
+    return {};
+  },
+
+  putChoice(context, { groupId, ...fields }) {
+    const { stored, member } = asMember(context, groupId);
+    found(stored.alarms[fields.alarmId], "alarm");
+    return revise(context, stored).put("choices", {
+      ...fields,
+      id: choiceId(fields.alarmId, member.id),
+      profileId: member.id,
+    });
+  },
+
+  postResponse(context, { groupId, ...fields }) {
+    const { stored, member } = asMember(context, groupId);
+    const alarm = found(stored.alarms[fields.alarmId], "alarm");
+    if (fields.dueAt > context.now() + limits.answerAheadMs) {
+      throw new Refusal("not_due", "This ring is not due yet", "dueAt");
+    }
+    const onlyMe = fields.onlyMe || !isFor(alarm, member.id);
+    const response = responseOf({ ...fields, onlyMe }, member.id);
+    const held = stored.responses[response.id];
+    if (held && !supersedes(response, held)) return held;
+    const answer = isAnswer(response) ? response : undefined;
+    const change = revise(context, stored, { answer });
+    if (answer && answer.action !== held?.action) {
+      change.announce(
+        "answered",
+        alarm.id,
+        {
+          label: alarm.label,
+          time: answer.wallTime,
+          action: answer.action === "up" ? "up" : "dismissed",
+        },
+        { at: Math.min(answer.at, context.now()) },
+      );
+    }
+    return change.put("responses", response);
+  },
+
+  putReport(context, { groupId, ...fields }) {
+    const { stored } = asMember(context, groupId);
+    const { profileId, deviceId } = context.session;
+    const id = reportId(profileId, deviceId);
+    const held = stored.reports[id];
+    if (held && isEqual(held, { ...held, ...fields })) return held;
+    return revise(context, stored).put("reports", {
+      ...fields,
+      id,
+      profileId,
+      deviceId,
+      seenAt: context.now(),
+    });
+  },
+} satisfies Partial<Handlers>;
