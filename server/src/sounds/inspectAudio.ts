@@ -10,9 +10,17 @@ export interface AudioFacts {
   durationSec: number;
 }
 
+export function soundTooLarge(): Refusal {
+  const megabytes = limits.soundBytes / 2 ** 20;
+  const message = `A sound can be at most ${megabytes} MB`;
+  return new Refusal("sound_too_large", message, "file");
+}
+
+/** The length comes from the frames themselves: an mp3's header can be wrong both ways. */
 async function measure(bytes: Uint8Array): Promise<AudioFacts | undefined> {
   // It is large, and most processes never see an upload.
   const media = await import("mediabunny");
+  media.Logging.level = media.LogLevel.Silent;
   const containers = {
     mp3: media.MP3,
     m4a: media.MP4,
@@ -27,19 +35,22 @@ async function measure(bytes: Uint8Array): Promise<AudioFacts | undefined> {
   });
   const container = await input.getFormat();
   const format = soundFormats.find((name) => containers[name] === container);
-  return format && { format, durationSec: await input.computeDuration() };
+  const audio = format && (await input.getPrimaryAudioTrack());
+  if (!audio || (await input.getPrimaryVideoTrack())) return undefined;
+  const playable =
+    (await audio.getCodec()) || (await audio.getInternalCodecId()) === "alac";
+  const durationSec = await audio.computeDuration();
+  return playable && durationSec > 0 ? { format, durationSec } : undefined;
 }
 
 /** A sound's true format and length, from its content alone. It refuses what a group may not have. */
 export async function inspectAudio(bytes: Uint8Array): Promise<AudioFacts> {
-  if (bytes.length > limits.soundBytes) {
-    throw new Refusal("sound_too_large", "A sound can be at most 1 MB", "file");
-  }
+  if (bytes.length > limits.soundBytes) throw soundTooLarge();
   const facts = await measure(bytes).catch(() => undefined);
   if (!facts) {
     throw new Refusal(
       "sound_format",
-      `A sound must be one of these audio formats: ${soundFormats.join(", ")}`,
+      `This file is damaged, or is not audio in an accepted format: ${soundFormats.join(", ")}`,
       "file",
     );
   }
