@@ -10,6 +10,16 @@ export interface Work {
   settled(): Promise<void>;
 }
 
+/** Runs jobs one after another, each with its own result. */
+export function createTurns() {
+  let queue: Promise<unknown> = Promise.resolve();
+  return <Result>(job: () => Promise<Result>): Promise<Result> => {
+    const turn = queue.then(job);
+    queue = turn.catch(() => undefined);
+    return turn;
+  };
+}
+
 export function createWork(crashReports: Services["crashReports"]): Work {
   const underWay = new Set<Promise<void>>();
 

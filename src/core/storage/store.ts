@@ -7,7 +7,7 @@ import {
   type StoredState,
 } from "../../models/State";
 import type { Services } from "../platform/services";
-import type { Work } from "../work";
+import { createTurns, type Work } from "../work";
 import { changedRows, readRows, removedRow } from "./rows";
 
 /** Changes a draft of the state. It may be run more than once, so it makes no ids and reads no clock. */
@@ -40,8 +40,8 @@ export function createStore(
   let stored: StoredState | null = null;
   /** Applied before storage was read, and so applied again over what it holds. */
   let early: Recipe[] = [];
-  let queue: Promise<unknown> = Promise.resolve();
   let cancelRetry: (() => void) | undefined;
+  const takeTurn = createTurns();
   const listeners = new Set<(state: State, previous: State) => void>();
 
   const after = (base: State, recipe: Recipe) =>
@@ -50,9 +50,11 @@ export function createStore(
     });
 
   function inTurn(job: () => Promise<void>): Promise<void> {
-    const turn = queue.then(job);
-    queue = turn.catch(() => undefined);
-    work.track(queue, "store");
+    const turn = takeTurn(job);
+    work.track(
+      turn.catch(() => undefined),
+      "store",
+    );
     return turn;
   }
 

@@ -27,11 +27,12 @@ export function refusedNotice(
   };
 }
 
-/** One for each shared alarm of mine that is gone from `after`, unless I deleted it myself. */
+/** One for each shared alarm of mine that is gone from `after`, unless I deleted it or left its group. */
 export function lostAlarmNotices(
   before: State,
   after: State,
   at: number,
+  leftGroupIds: string[] = [],
 ): Notice[] {
   const me = before.profile?.id ?? "";
   const remaining = alarmsOf(after);
@@ -49,6 +50,7 @@ export function lostAlarmNotices(
         (alarm) =>
           !remaining[alarm.id] &&
           isFor(alarm, me) &&
+          !leftGroupIds.includes(group.id) &&
           !deletedByMe(group.id, alarm.id),
       )
       .map((alarm) => ({

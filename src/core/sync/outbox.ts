@@ -1,4 +1,8 @@
-import { type Alarm, parseRequest } from "@social-clock/contract";
+import {
+  type Alarm,
+  changeCountdown,
+  parseRequest,
+} from "@social-clock/contract";
 import { current } from "immer";
 import type * as v from "valibot";
 
@@ -46,6 +50,17 @@ function lostItsBase(
   );
 }
 
+/** A start that joins a running countdown, or a second tap on one of its buttons. */
+function changesNothing(state: State, { route, input }: Write): boolean {
+  const group = groupsOf(state)[input.groupId];
+  if (route === "startCountdown") return Boolean(countdownToJoin(group, input));
+  if (route !== "changeCountdown") return false;
+  const countdown = group?.countdowns[input.id];
+  return Boolean(
+    countdown && !changeCountdown(countdown, input.action, input.at),
+  );
+}
+
 /**
  * The recipe that queues a shared write, which shows at once. It throws an "invalid" `Refusal`
  * for a write that could not be read back from storage.
@@ -67,9 +82,7 @@ export function enqueue(
 
   return (draft) => {
     const state = current(draft);
-    const group = groupsOf(state)[write.input.groupId];
-    if (write.route === "startCountdown" && countdownToJoin(group, write.input))
-      return;
+    if (changesNothing(state, write)) return;
     if (lostItsBase(state, write, basedOn))
       draft.notices.push(refusedNotice(state, entry, "stale_version", now));
     else draft.outbox.push(inLine(state, entry));

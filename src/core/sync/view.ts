@@ -11,6 +11,7 @@ import type { OutboxEntry } from "../../models/Outbox";
 import type { LiveState, State } from "../../models/State";
 import { memoise, type Selector, selector } from "../storage/selector";
 import { withEntry, withResponse } from "./overlay";
+import { rowsWhere } from "./tables";
 import { targetId } from "./writes";
 
 type Layer = OutboxEntry | LiveState["heard"][number];
@@ -67,11 +68,7 @@ function personalAndShared<Table extends "alarms" | "presets" | "countdowns">(
 }
 
 const without = memoise((alarms: Record<string, Alarm>, ...ids: string[]) =>
-  ids.length === 0
-    ? alarms
-    : Object.fromEntries(
-        Object.entries(alarms).filter(([id]) => !ids.includes(id)),
-      ),
+  rowsWhere(alarms, ({ id }) => !ids.includes(id)),
 );
 
 /** An alarm on its way into a group is kept, unseen, in case the move is refused. */
