@@ -1,0 +1,42 @@
+import {
+  isAnswer,
+  isFor,
+  limits,
+  Refusal,
+  responseOf,
+  supersedes,
+} from "@social-clock/contract";
+
+import { requireAlarm } from "../alarms/alarms.ts";
+import { openGroup } from "../groups/openGroup.ts";
+import { type Handlers, writing } from "../http/handler.ts";
+
+export const responseHandlers = {
+  postResponse: writing(async (input, write) => {
+    const { now, caller } = write;
+    const edit = await openGroup(write, input.groupId);
+    const alarm = await requireAlarm(edit, input.alarmId);
+    if (input.dueAt > now + limits.answerAheadMs) {
+      throw new Refusal("not_due", "That ring is not due yet.", "dueAt");
+    }
+
+    const onlyMe = input.onlyMe || !isFor(alarm, caller.profileId);
+    const response = responseOf({ ...input, onlyMe }, caller.profileId);
+    const held = await edit.find("responses", response.id);
+    if (held && !supersedes(response, held)) return held;
+
+    edit.put("responses", response);
+    if (!isAnswer(response)) return response;
+    edit.push = response;
+    if (held?.action !== response.action) {
+      const action = response.action === "up" ? "up" : "dismissed";
+      edit.log(
+        "answered",
+        alarm.id,
+        { label: alarm.label, time: response.wallTime, action },
+        { at: Math.min(response.at, now) },
+      );
+    }
+    return response;
+  }),
+} satisfies Partial<Handlers>;
