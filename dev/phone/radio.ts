@@ -55,7 +55,7 @@ export function throughRadio(
         overTheAir(() => backend.downloadSound(input, options)),
     }),
     push: {
-      ...process.guard("push", {
+      ...process.guard<Omit<PushChannel, "onMessage">>("push", {
         register() {
           registered = true;
           return push.register();

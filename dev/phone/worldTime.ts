@@ -21,6 +21,7 @@ export function createTimerQueue() {
         timers.delete(timer);
       };
     },
+    nextAt: () => Math.min(...Array.from(timers, ({ at }) => at)),
     takeDue(until: number): Timer | undefined {
       let first: Timer | undefined;
       for (const timer of timers)

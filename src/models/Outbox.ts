@@ -35,3 +35,6 @@ export const OutboxEntry = v.object({
   acknowledged: v.optional(v.boolean()),
 });
 export type OutboxEntry = v.InferOutput<typeof OutboxEntry>;
+
+/** How long a snackbar, and so its Undo, stays. */
+export const undoMs = 6000;

@@ -6,6 +6,7 @@ import {
   type State,
   type StoredState,
 } from "../../models/State";
+import { StorageFailure } from "../failure";
 import type { Services } from "../platform/services";
 import { createTurns, type Work } from "../work";
 import { changedRows, readRows, removedRow } from "./rows";
@@ -78,10 +79,14 @@ export function createStore(
   }
 
   async function write(next: State) {
-    if (!stored) throw new Error("Storage has not been read");
+    if (!stored) throw new StorageFailure("Storage has not been read");
     const rows = changedRows(stored, next);
     const keys = Object.keys(rows);
-    if (keys.length > 0) await storage.write(rows);
+    if (keys.length > 0) {
+      await storage.write(rows).catch((cause: unknown) => {
+        throw Object.assign(new StorageFailure("A write failed"), { cause });
+      });
+    }
     stored = next;
     const removed = keys.filter((key) => rows[key] === removedRow);
     if (removed.length > 0)

@@ -1,0 +1,37 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+
+import type { World, WorldPhone } from "../../dev/phone/world";
+import { App } from "../../src/app/App";
+
+const insets = { top: 24, bottom: 16, left: 0, right: 0 };
+
+/** Draws a running phone's screens. What it returns lets time and the core's work pass. */
+export async function showApp(world: World, phone: WorldPhone, Root = App) {
+  render(
+    <SafeAreaInsetsContext value={insets}>
+      <Root core={phone.core} />
+    </SafeAreaInsetsContext>,
+  );
+  const settle = (action?: () => unknown) =>
+    act(async () => {
+      await action?.();
+      await world.time.settle();
+    });
+  await settle();
+  return {
+    /** Does something to the phone or the world, and waits for the screens to follow. */
+    settle,
+    advance: (ms: number) => settle(() => world.time.advance(ms)),
+    pickTime: (hour: number, minute: number) =>
+      settle(() =>
+        screen
+          .UNSAFE_getByType(phone.holder.TimePicker)
+          .props.onPick({ hour, minute }),
+      ),
+    pickDate: (date: string) =>
+      settle(() =>
+        screen.UNSAFE_getByType(phone.holder.DatePicker).props.onPick(date),
+      ),
+  };
+}

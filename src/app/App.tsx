@@ -1,0 +1,30 @@
+import { Portal } from "react-native-paper";
+
+import type { Core } from "../core/core";
+import { RingingCover } from "../features/ringing/components/RingingCover";
+import { useSelector } from "../hooks/useSelector";
+import { RootNavigator } from "../navigation/RootNavigator";
+import { QuestionHost, ToastHost } from "./Feedback";
+import { Providers } from "./Providers";
+
+function Screens() {
+  if (useSelector((state) => state.live.storage === "loading")) return null;
+  // Dialogs get a host of their own here, so that a ring covers them too.
+  return (
+    <Portal.Host>
+      <RootNavigator />
+      <ToastHost />
+      <QuestionHost />
+    </Portal.Host>
+  );
+}
+
+export function App({ core }: { core: Core }) {
+  return (
+    <Providers core={core}>
+      <RingingCover>
+        <Screens />
+      </RingingCover>
+    </Providers>
+  );
+}

@@ -1,0 +1,155 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
+
+import { spacing } from "../theme/spacing";
+import { useColors } from "../theme/theme";
+import { QuietText } from "./QuietText";
+import { SwitchMark } from "./Switch";
+
+interface RowProps {
+  title: string;
+  description?: string;
+  /** An icon's name, or something such as an avatar. */
+  icon?: ReactNode;
+  /** A mark at the end, which is pressed with the row. */
+  mark?: ReactNode;
+  /** Controls of their own, beside the part that is pressed. */
+  controls?: ReactNode;
+  onPress?(): void;
+  role?: "button" | "switch" | "radio" | "checkbox";
+  checked?: boolean;
+  expanded?: boolean;
+  disabled?: boolean;
+  danger?: boolean;
+  testID?: string;
+}
+
+export function Row({
+  title,
+  description,
+  icon,
+  mark,
+  controls,
+  onPress,
+  role = "button",
+  checked,
+  expanded,
+  disabled,
+  danger,
+  testID,
+}: RowProps) {
+  const colors = useColors();
+  const ink = danger ? colors.error : undefined;
+  const content = (
+    <View style={[styles.content, controls ? styles.beforeControls : null]}>
+      {typeof icon === "string" ? (
+        <Icon source={icon} size={24} color={ink ?? colors.onSurfaceVariant} />
+      ) : (
+        icon
+      )}
+      <View style={styles.fill}>
+        <Text
+          variant="bodyLarge"
+          style={{
+            color: disabled
+              ? colors.onSurfaceVariant
+              : (ink ?? colors.onSurface),
+          }}
+        >
+          {title}
+        </Text>
+        {description ? <QuietText>{description}</QuietText> : null}
+      </View>
+      {mark}
+    </View>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <TouchableRipple
+          role={role}
+          aria-label={description ? `${title}, ${description}` : title}
+          aria-checked={checked}
+          aria-expanded={expanded}
+          disabled={disabled}
+          onPress={() => onPress()}
+          testID={testID}
+          style={styles.fill}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        <View style={styles.fill} testID={testID}>
+          {content}
+        </View>
+      )}
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
+    </View>
+  );
+}
+
+type CheckedRowProps = Omit<RowProps, "mark" | "role" | "onPress"> & {
+  checked: boolean;
+  onChange(checked: boolean): void;
+};
+
+export function SwitchRow({ onChange, ...row }: CheckedRowProps) {
+  return (
+    <Row
+      {...row}
+      role="switch"
+      onPress={() => onChange(!row.checked)}
+      mark={<SwitchMark checked={row.checked} disabled={row.disabled} />}
+    />
+  );
+}
+
+const marks = {
+  radio: ["radiobox-blank", "radiobox-marked"],
+  checkbox: ["checkbox-blank-outline", "checkbox-marked"],
+} as const;
+
+/** One of several options. */
+export function OptionRow({
+  onChange,
+  role = "radio",
+  ...row
+}: CheckedRowProps & { role?: keyof typeof marks }) {
+  const colors = useColors();
+  const color = row.checked && !row.disabled ? colors.primary : colors.outline;
+  return (
+    <Row
+      {...row}
+      role={role}
+      onPress={() => onChange(!row.checked)}
+      mark={
+        <Icon
+          source={marks[role][row.checked ? 1 : 0]}
+          size={24}
+          color={color}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+  content: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.base,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.sm,
+  },
+  beforeControls: { paddingRight: spacing.xs },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: spacing.sm,
+  },
+});

@@ -1,0 +1,111 @@
+export const sunrise = "#FF8A3D";
+export const night = "#0E1630";
+
+export const lightColors = {
+  primary: "#B34700",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#FFE2CE",
+  onPrimaryContainer: "#3D1700",
+  secondary: "#3A4B8C",
+  onSecondary: "#FFFFFF",
+  secondaryContainer: "#DDE3F7",
+  onSecondaryContainer: "#16214A",
+  tertiary: "#7A5900",
+  onTertiary: "#FFFFFF",
+  tertiaryContainer: "#FFEDBF",
+  onTertiaryContainer: "#3A2A00",
+  background: "#F3F5FB",
+  onBackground: "#141C36",
+  surface: "#FFFFFF",
+  onSurface: "#141C36",
+  surfaceVariant: "#E4E8F4",
+  onSurfaceVariant: "#4C5573",
+  surfaceDisabled: "rgba(20, 28, 54, 0.1)",
+  onSurfaceDisabled: "rgba(20, 28, 54, 0.45)",
+  outline: "#737C99",
+  outlineVariant: "#D9DEEE",
+  inverseSurface: "#1F2A4D",
+  inverseOnSurface: "#EEF1FB",
+  inversePrimary: "#FFB580",
+  error: "#B3261E",
+  onError: "#FFFFFF",
+  errorContainer: "#FFDFDB",
+  onErrorContainer: "#470B07",
+  good: "#17693F",
+  shadow: "#000000",
+  scrim: "#000000",
+  backdrop: "rgba(14, 22, 48, 0.5)",
+  elevation: {
+    level0: "transparent",
+    level1: "#FFFFFF",
+    level2: "#FFFFFF",
+    level3: "#FFFFFF",
+    level4: "#FFFFFF",
+    level5: "#FFFFFF",
+  },
+};
+
+export const darkColors: typeof lightColors = {
+  primary: "#FF9F5C",
+  onPrimary: night,
+  primaryContainer: "#5E2C0C",
+  onPrimaryContainer: "#FFE2CE",
+  secondary: "#B4C2FA",
+  onSecondary: night,
+  secondaryContainer: "#2B3866",
+  onSecondaryContainer: "#E1E7FC",
+  tertiary: "#F5CB63",
+  onTertiary: "#3A2A00",
+  tertiaryContainer: "#453713",
+  onTertiaryContainer: "#FFEDBF",
+  background: night,
+  onBackground: "#E9ECF8",
+  surface: "#192343",
+  onSurface: "#E9ECF8",
+  surfaceVariant: "#27325A",
+  onSurfaceVariant: "#B0B9D8",
+  surfaceDisabled: "rgba(233, 236, 248, 0.1)",
+  onSurfaceDisabled: "rgba(233, 236, 248, 0.45)",
+  outline: "#838DB0",
+  outlineVariant: "#2E3960",
+  inverseSurface: "#E4E8F7",
+  inverseOnSurface: "#141C36",
+  inversePrimary: "#9C3E00",
+  error: "#FFB4AB",
+  onError: "#5C0F0A",
+  errorContainer: "#5F1F24",
+  onErrorContainer: "#FFDFDB",
+  good: "#7BDBA4",
+  shadow: "#000000",
+  scrim: "#000000",
+  backdrop: "rgba(3, 6, 18, 0.7)",
+  elevation: {
+    level0: "transparent",
+    level1: "#192343",
+    level2: "#192343",
+    level3: "#192343",
+    level4: "#202B50",
+    level5: "#27325A",
+  },
+};
+
+/** Each carries `night` text in both themes. */
+const memberColors = [
+  "#FFB070",
+  "#7FD1F5",
+  "#9BDE8E",
+  "#F7A1C4",
+  "#C4B0FF",
+  "#F3D65F",
+  "#6FDCC8",
+  "#FF9A8F",
+  "#A3B8FF",
+  "#D3C29F",
+] as const;
+
+export function memberColor(profileId: string): string {
+  return (
+    memberColors[parseInt(profileId.slice(-6), 16) % memberColors.length] ??
+    memberColors[0]
+  );
+}
