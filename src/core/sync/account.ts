@@ -14,6 +14,7 @@ import { isFinalRefusal, isRefusedAs } from "./failures";
 import type { Identity } from "./identity";
 import { madeUpNames, newCredentials, newProfile } from "./newProfile";
 import type { Session } from "./session";
+import { fetchToken } from "./transport";
 
 const ImportedProfile = v.object({
   profileId: Id,

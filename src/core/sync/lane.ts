@@ -50,10 +50,11 @@ export function createLane(
       await job();
       failures = 0;
     } catch (error) {
-      failures += 1;
       unanswered = error instanceof NoAnswer;
-      // The network's return starts every lane.
-      if (unanswered && !store.get().live.online) return;
+      // The network's return starts every lane afresh.
+      const offline = unanswered && !store.get().live.online;
+      failures = offline ? 0 : failures + 1;
+      if (offline) return;
       const wait = retryLater();
       if (failures <= urgentRetries && isUrgent()) work.track(wait, where);
       if (!unanswered && !isRefusal(error)) throw error;

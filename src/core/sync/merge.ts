@@ -7,17 +7,10 @@ import {
   limits,
   type SyncReply,
 } from "@social-clock/contract";
-import equal from "fast-deep-equal";
 
 import type { StoredState } from "../../models/State";
-import { rowsWhere } from "./tables";
-
-const dayMs = 86_400_000;
-
-/** What has not changed keeps its identity, so it is neither stored nor drawn again. */
-function reuse<Value>(held: Value | undefined, next: Value): Value {
-  return held !== undefined && equal(held, next) ? held : next;
-}
+import { dayMs } from "../time/dates";
+import { reuse, rowsWhere } from "./unchanged";
 
 /** The phone keeps as much history as a snapshot would bring. */
 function pruned(group: GroupState, now: number): GroupState {

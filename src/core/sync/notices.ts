@@ -3,6 +3,7 @@ import { isFor, type RefusalCode } from "@social-clock/contract";
 import type { Notice } from "../../models/Notice";
 import type { OutboxEntry } from "../../models/Outbox";
 import type { State } from "../../models/State";
+import { reuse } from "./unchanged";
 import { alarmsOf, groupsOf } from "./view";
 import { targetId, targetIn, targetTable } from "./writes";
 
@@ -61,4 +62,24 @@ export function lostAlarmNotices(
         groupName: group.name,
       })),
   );
+}
+
+/** Adds the alarms that a sync took away, and keeps what the open notices say true. */
+export function noticesAfterSync(
+  before: State,
+  after: State,
+  at: number,
+  leftGroupIds: string[],
+): Notice[] {
+  const alarms = alarmsOf(after);
+  const notices = before.notices
+    .filter((notice) => notice.type !== "alarmLost" || !alarms[notice.alarm.id])
+    // The reload after a refusal may have failed, which left its notice with an old time.
+    .map((notice) =>
+      notice.type === "refused" && notice.standing
+        ? { ...notice, standing: alarms[notice.standing.id] ?? null }
+        : notice,
+    )
+    .concat(lostAlarmNotices(before, after, at, leftGroupIds));
+  return reuse(before.notices, notices);
 }

@@ -4,12 +4,12 @@ import type { State } from "../../models/State";
 import type { Context } from "../context";
 import type { Backend } from "../platform/backend";
 import { mergeGroups } from "./merge";
-import { lostAlarmNotices } from "./notices";
+import { noticesAfterSync } from "./notices";
 import { syncedProfile } from "./profileUpdates";
 import { type RoundTrip, serverLeadAfter } from "./serverClock";
 import type { Session } from "./session";
-import { itemsWhere, rowsWhere } from "./tables";
-import { alarmsOf, groupsOf } from "./view";
+import { itemsWhere, rowsWhere } from "./unchanged";
+import { alarmsOf } from "./view";
 
 function cursorOf({ epoch, groups }: State): Cursor | null {
   if (epoch === null) return null;
@@ -49,14 +49,12 @@ function withGroups(state: State, asked: State, reply: SyncReply): State {
   };
   if (groups === state.groups) return next;
 
-  const shown = Object.values(groupsOf(next));
+  const isShared = (id: string) =>
+    groups[alarmsOf(next)[id]?.groupId ?? ""]?.alarms[id];
   return {
     ...next,
     // My other device may have moved its copy of an alarm into a group.
-    alarms: rowsWhere(
-      state.alarms,
-      ({ id }) => !shown.some(({ alarms }) => alarms[id]),
-    ),
+    alarms: rowsWhere(state.alarms, ({ id }) => !isShared(id)),
     quietHours: rowsWhere(
       state.quietHours,
       (_, id) => id in groups || !(id in state.groups),
@@ -104,9 +102,9 @@ export function createPull(
         : before.profile;
     const hasNews = groups !== before.groups || outbox !== before.outbox;
     const left = [...leaving].filter((id) => !groups[id]);
-    const lost = hasNews
-      ? lostAlarmNotices(before, after, time.wall(), left)
-      : [];
+    const notices = hasNews
+      ? noticesAfterSync(before, after, time.wall(), left)
+      : before.notices;
 
     store.apply((draft) => {
       Object.assign(draft, {
@@ -116,19 +114,13 @@ export function createPull(
         alarms,
         quietHours,
         profile,
+        notices,
       });
       draft.live.heard = live.heard;
       draft.clockAnchor.serverLead = serverLeadAfter(
         before.clockAnchor.serverLead,
         trip,
       );
-      if (!hasNews) return;
-      // The reload after a refusal may have failed, which left its notice with an old time.
-      for (const notice of draft.notices) {
-        if (notice.type === "refused" && notice.standing)
-          notice.standing = alarmsOf(after)[notice.standing.id] ?? null;
-      }
-      draft.notices.push(...lost);
     });
   }
 

@@ -11,7 +11,7 @@ import type { OutboxEntry } from "../../models/Outbox";
 import type { LiveState, State } from "../../models/State";
 import { memoise, type Selector, selector } from "../storage/selector";
 import { withEntry, withResponse } from "./overlay";
-import { rowsWhere } from "./tables";
+import { rowsWhere } from "./unchanged";
 import { targetId } from "./writes";
 
 type Layer = OutboxEntry | LiveState["heard"][number];

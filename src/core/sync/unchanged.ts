@@ -1,3 +1,10 @@
+import equal from "fast-deep-equal";
+
+/** What has not changed keeps its identity, so it is neither stored nor drawn again. */
+export function reuse<Value>(held: Value | undefined, next: Value): Value {
+  return held !== undefined && equal(held, next) ? held : next;
+}
+
 /** The rows that pass, and the very same table if all do. */
 export function rowsWhere<Row>(
   table: Record<string, Row>,
