@@ -48,6 +48,12 @@ const WatchedCountdown = v.object({
 });
 export type WatchedCountdown = v.InferOutput<typeof WatchedCountdown>;
 
+export const unwatched: WatchedCountdown = {
+  awaitedSec: null,
+  rungSec: 0,
+  left: false,
+};
+
 const Outcome = v.picklist([
   "dismissed",
   "up",

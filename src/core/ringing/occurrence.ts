@@ -45,7 +45,7 @@ export function scheduled(
 
 export function alarmRingId(
   alarmId: string,
-  { date, wallTime, pinnedTo }: Slot,
+  { date, wallTime, pinnedTo }: Omit<Slot, "dueAt">,
 ): string {
   return `${alarmId}:${date}T${wallTime}${pinnedTo ?? ""}`;
 }

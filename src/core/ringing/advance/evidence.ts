@@ -1,0 +1,65 @@
+import { current, isDraft } from "immer";
+
+import type { Occurrence } from "../../../models/Ledger";
+import type { RingEntry } from "../../platform/scheduler";
+import { toSteady } from "../clocks";
+import { readPayload } from "../ids";
+import { isActive, reduce } from "../occurrence";
+import { repeatGuardMs } from "../rules";
+import { enter, type Moment, type Turn } from "./turn";
+
+/** Native code and the core each work out a snooze's end from their own reading of the clock. */
+const slackMs = 5000;
+
+function held({ draft }: Turn, id: string): Occurrence | undefined {
+  const ring = draft.ledger.occurrences[id];
+  return isDraft(ring) ? current(ring) : ring;
+}
+
+/** Taking a record twice changes nothing, as the app may die before the OS has forgotten it. */
+function takeRecord(turn: Turn, record: Moment["records"][number]) {
+  const described = readPayload(record);
+  if (!described) return;
+  const at = toSteady(turn.state, Math.min(record.at, turn.now));
+  const known = held(turn, described.id);
+  let ring =
+    known && at - known.at < repeatGuardMs
+      ? known
+      : { ...described, orphan: turn.isUnread(described.sourceId) };
+
+  if (record.outcome === "stopped") {
+    const onlyMe = turn.rungBy !== "app";
+    ring = reduce(ring, { type: "answer", outcome: "dismissed", onlyMe, at });
+  } else if (ring.soundedAt === null || ring.at <= at + slackMs) {
+    const began = record.outcome === "sounded" ? at : Math.min(at, ring.at);
+    ring = reduce(ring, { type: "sound", at: began });
+    if (record.outcome === "snoozed")
+      ring = reduce(ring, { type: "snooze", at });
+    if (record.outcome === "missed")
+      ring = reduce(ring, { type: "miss", outcome: "unanswered", at });
+  }
+  if (ring !== known) enter(turn.draft, ring, turn.now);
+}
+
+/** An entry rings by itself when the state cannot vouch for it: it was not read, or a snooze was never stored. */
+function takeFired(turn: Turn, entry: RingEntry) {
+  const described = readPayload(entry);
+  if (!described) return;
+  const known = held(turn, described.id);
+  if (!known && (turn.blind || turn.isUnread(described.sourceId))) {
+    const at = toSteady(turn.state, entry.at);
+    return enter(turn.draft, { ...described, at, orphan: true }, turn.now);
+  }
+  if (described.state !== "snoozed" || described.at > turn.steady) return;
+  const snoozesRung = known
+    ? known.snoozes - Number(known.state === "snoozed")
+    : 0;
+  if (!known || (isActive(known) && described.snoozes > snoozesRung))
+    enter(turn.draft, described, turn.now);
+}
+
+/** Takes in what the OS has done since the last step. */
+export function takeEvidence(turn: Turn): void {
+  for (const record of turn.records) takeRecord(turn, record);
+  for (const entry of turn.fired) takeFired(turn, entry);
+}

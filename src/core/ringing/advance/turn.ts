@@ -1,0 +1,65 @@
+import type { Occurrence } from "../../../models/Ledger";
+import type { Notice } from "../../../models/Notice";
+import type { State } from "../../../models/State";
+import type {
+  RingEntry,
+  RingRecord,
+  SchedulerTraits,
+} from "../../platform/scheduler";
+
+/** All that one step knows of the world outside the state. */
+export interface Moment {
+  /** On the wall clock. */
+  now: number;
+  rungBy: SchedulerTraits["rungBy"];
+  /** How long the app has been on screen; null when it is not. */
+  onScreenMs: number | null;
+  fired: RingEntry[];
+  records: Omit<RingRecord, "id">[];
+  /** What the OS holds. Read only where the OS makes the sound. */
+  listed: RingEntry[];
+  /** Storage could not be read, so the state says nothing. */
+  blind: boolean;
+  /** Whether an alarm or countdown may be absent only because it could not be read. */
+  isUnread(sourceId: string): boolean;
+}
+
+/** One stage of a step reads `state` and writes `draft`. */
+export interface Turn extends Moment {
+  state: State;
+  draft: State;
+  /** `now` on the steady clock. */
+  steady: number;
+  /** Occurrences that fell due in this step, and that the OS was never given. */
+  unarmed: Set<string>;
+}
+
+export function missedNoticeId(sourceId: string): string {
+  return `${sourceId}:missed`;
+}
+
+/** Puts `notice` in the place of the one with that id. */
+export function setNotice(
+  { notices }: State,
+  id: string,
+  notice: Notice | null,
+): void {
+  const index = notices.findIndex((other) => other.id === id);
+  if (index >= 0) notices.splice(index, 1);
+  if (notice) notices.push(notice);
+}
+
+/** Stores an occurrence. Each alarm or timer has a notice for its latest miss, until that is answered. */
+export function enter(draft: State, ring: Occurrence, now: number): void {
+  const wasMissed = draft.ledger.occurrences[ring.id]?.state === "missed";
+  const isMissed = ring.state === "missed";
+  draft.ledger.occurrences[ring.id] = ring;
+  if (wasMissed === isMissed || ring.kind === "test") return;
+  const { kind: subject, label, dueAt } = ring;
+  const id = missedNoticeId(ring.sourceId);
+  setNotice(
+    draft,
+    id,
+    isMissed ? { id, at: now, type: "missed", subject, label, dueAt } : null,
+  );
+}

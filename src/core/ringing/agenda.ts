@@ -1,0 +1,89 @@
+import type { Alarm } from "@social-clock/contract";
+
+import type { Occurrence, Slot } from "../../models/Ledger";
+import type { State } from "../../models/State";
+import type { SchedulerTraits } from "../platform/scheduler";
+import { alarmsOf, countdownsOf } from "../sync/view";
+import { toWall } from "./clocks";
+import { endsOf } from "./countdownEnds";
+import { alarmRing, reduce } from "./occurrence";
+import { ringsAhead, ringTimeoutMs } from "./rules";
+import { activeRings } from "./selectors";
+import { comingSlots, standingOf } from "./standing";
+
+export interface Item {
+  /** On the wall clock. It is past only for what rings now. */
+  at: number;
+  ring: Occurrence;
+  /** No other ring of its alarm or countdown is to come before it. */
+  isNext: boolean;
+}
+
+interface Agenda {
+  /** Soonest first. One more than the cap, if there are that many. */
+  items: Item[];
+  /** The soonest of the last rings of those alarms that go on beyond their share. */
+  runsOutAt: number;
+}
+
+function alarmItems(state: State, now: number, count: number): Agenda {
+  const slots: { alarm: Alarm; slot: Slot; isNext: boolean }[] = [];
+  let runsOutAt = Infinity;
+  for (const alarm of Object.values(alarmsOf(state))) {
+    const coming = comingSlots(
+      state,
+      standingOf(state, alarm),
+      now,
+      ringsAhead,
+    );
+    coming.forEach((slot, index) =>
+      slots.push({ alarm, slot, isNext: index === 0 }),
+    );
+    runsOutAt = Math.min(runsOutAt, coming[ringsAhead - 1]?.dueAt ?? Infinity);
+  }
+  const items = slots
+    .sort((a, b) => a.slot.dueAt - b.slot.dueAt)
+    .slice(0, count)
+    .map(({ alarm, slot, isNext }) => ({
+      at: slot.dueAt,
+      ring: alarmRing(state, alarm, slot),
+      isNext,
+    }));
+  return { items, runsOutAt };
+}
+
+/** Every ring that is under way or to come: alarms, snoozes, countdowns and the test ring. */
+export function agendaOf(
+  state: State,
+  now: number,
+  { cap, rungBy }: SchedulerTraits,
+): Agenda {
+  const items: Item[] = [];
+  const add = (ring: Occurrence, isNext: boolean) =>
+    items.push({ at: toWall(state, ring.at), ring, isNext });
+
+  for (const ring of activeRings(state)) {
+    add(ring, ring.state !== "ringing");
+    // Its own snooze is armed at once, in case the app dies. AlarmKit may be stopped with the app not running.
+    if (ring.state !== "ringing" || rungBy === "system") continue;
+    const unanswered = reduce(ring, {
+      type: "timeout",
+      at: ring.at + ringTimeoutMs,
+    });
+    if (unanswered.state === "snoozed") add(unanswered, false);
+  }
+  for (const countdown of Object.values(countdownsOf(state))) {
+    endsOf(state, countdown)
+      .filter(({ ring, done, silent }) => ring.dueAt > now && !done && !silent)
+      .forEach(({ ring }, index) => add(ring, index === 0));
+  }
+
+  const alarms = alarmItems(state, now, cap + 1);
+  return {
+    items: items
+      .concat(alarms.items)
+      .sort((a, b) => a.at - b.at)
+      .slice(0, cap + 1),
+    runsOutAt: alarms.runsOutAt,
+  };
+}

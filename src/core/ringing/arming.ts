@@ -1,0 +1,95 @@
+import equal from "fast-deep-equal";
+
+import type { State } from "../../models/State";
+import type { Context } from "../context";
+import type { ScheduleEntry, SchedulerTraits } from "../platform/scheduler";
+import { sourceOf } from "./ids";
+import { plan } from "./plan";
+import { createReconciler } from "./reconciler";
+import { reportsOf } from "./reports";
+import { ringingNow } from "./selectors";
+import { createShade } from "./shade";
+import type { Wording } from "./wording";
+
+/** The state just after a step. Planning from any other could drop a ring that fell due in between. */
+export interface Snapshot {
+  state: State;
+  now: number;
+  traits: SchedulerTraits;
+  wording: Wording;
+  isUnread(sourceId: string): boolean;
+}
+
+const retryMs = 5000;
+
+/** Whether an entry or notification is for something that could not be read, and has not rung since. */
+function isUnaccounted({ state, isUnread }: Snapshot, id: string): boolean {
+  return (
+    isUnread(sourceOf(id)) &&
+    !Object.keys(state.ledger.occurrences).some((known) =>
+      id.includes(`${known}#`),
+    )
+  );
+}
+
+/** Native code may be sounding a ring under the id of an earlier snooze. */
+function isSounding({ state, now }: Snapshot, entry: ScheduleEntry): boolean {
+  return (
+    entry.kind === "ring" &&
+    entry.at <= now &&
+    ringingNow(state).some(({ id }) => id === entry.alert.target)
+  );
+}
+
+/** Brings the OS's schedule and notifications into line with the latest snapshot, and reports how that went. */
+export function createArming(context: Context, step: () => void) {
+  const { store, work, services } = context;
+  const { reconcile, distrust } = createReconciler(context);
+  const updateShade = createShade(context);
+  let latest: Snapshot;
+  let refused = new Set<string>();
+  let cancelRetry: (() => void) | undefined;
+
+  const schedule = work.serial("ringing.schedule", async () => {
+    const snapshot = latest;
+    const { state, now, traits, wording } = snapshot;
+    const wanted = plan(state, now, traits, wording);
+    cancelRetry?.();
+    cancelRetry = services.clock.after(retryMs, step);
+    const result = await reconcile({
+      wanted,
+      cap: traits.cap,
+      isSpared: (entry) =>
+        isSounding(snapshot, entry) || isUnaccounted(snapshot, entry.id),
+    });
+    if (result.complete) cancelRetry();
+
+    const newlyRefused = [...result.refused].some((id) => !refused.has(id));
+    refused = result.refused;
+    if (newlyRefused) step();
+
+    const inOs = wanted.flatMap((entry) =>
+      entry.kind === "ring" && !refused.has(entry.id) ? entry.alert.target : [],
+    );
+    const reports = reportsOf(state, traits, new Set(inOs));
+    if (!equal(reports, store.get().live.reports))
+      store.apply(({ live }) => Object.assign(live, { reports }));
+  });
+
+  const notify = work.serial("ringing.notify", () => {
+    const snapshot = latest;
+    return updateShade(snapshot.state, snapshot.wording, (id) =>
+      isUnaccounted(snapshot, id),
+    );
+  });
+
+  return {
+    distrust,
+    isRefused: (entryId: string) => refused.has(entryId),
+    arm(snapshot: Snapshot) {
+      latest = snapshot;
+      schedule();
+      notify();
+    },
+  };
+}
