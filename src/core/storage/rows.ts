@@ -20,19 +20,27 @@ function isTable(slice: Slice): slice is "alarms" | "groups" {
   return slice === "alarms" || slice === "groups";
 }
 
+const splitKey = (key: string) => key.split("/") as [Slice, string?];
+
+/** What storage should hold under a key. */
+export function rowOf(state: StoredState, key: string): string {
+  const [slice, id = ""] = splitKey(key);
+  const value = isTable(slice) ? state[slice][id] : state[slice];
+  return value === undefined ? removedRow : JSON.stringify(value);
+}
+
 /** The rows that turn `before` into `after`. */
 export function changedRows(before: StoredState, after: StoredState): Rows {
   const rows: Rows = {};
   for (const slice of slices) {
     if (before[slice] === after[slice]) continue;
     if (!isTable(slice)) {
-      rows[slice] = JSON.stringify(after[slice]);
+      rows[slice] = rowOf(after, slice);
       continue;
     }
     for (const id of Object.keys({ ...before[slice], ...after[slice] })) {
-      const item = after[slice][id];
-      if (item !== before[slice][id])
-        rows[`${slice}/${id}`] = item ? JSON.stringify(item) : removedRow;
+      if (after[slice][id] !== before[slice][id])
+        rows[`${slice}/${id}`] = rowOf(after, `${slice}/${id}`);
     }
   }
   return rows;
@@ -60,7 +68,7 @@ export function readRows(rows: Rows, now: number): Reading {
 
   for (const [key, text] of Object.entries(data)) {
     if (text === removedRow || key.startsWith(setAsidePrefix)) continue;
-    const [slice, id = ""] = key.split("/") as [Slice, string?];
+    const [slice, id = ""] = splitKey(key);
     try {
       const value: unknown = JSON.parse(text);
       if (isTable(slice))

@@ -9,7 +9,7 @@ import {
 import { StorageFailure } from "../failure";
 import type { Services } from "../platform/services";
 import { createTurns, type Work } from "../work";
-import { changedRows, readRows, removedRow } from "./rows";
+import { changedRows, readRows, removedRow, rowOf } from "./rows";
 
 /** Changes a draft of the state. It may be run more than once, so it makes no ids and reads no clock. */
 export type Recipe = (draft: State) => void;
@@ -41,6 +41,9 @@ export function createStore(
   let stored: StoredState | null = null;
   /** Applied before storage was read, and so applied again over what it holds. */
   let early: Recipe[] = [];
+  /** The rows of a write that reported failure, and may have landed all the same. */
+  let doubted: string[] = [];
+  let failedReads = 0;
   let cancelRetry: (() => void) | undefined;
   const takeTurn = createTurns();
   const listeners = new Set<(state: State, previous: State) => void>();
@@ -81,14 +84,16 @@ export function createStore(
   async function write(next: State) {
     if (!stored) throw new StorageFailure("Storage has not been read");
     const rows = changedRows(stored, next);
-    const keys = Object.keys(rows);
-    if (keys.length > 0) {
+    if (Object.keys(rows).length > 0) {
+      for (const key of doubted) rows[key] ??= rowOf(next, key);
+      doubted = Object.keys(rows);
       await storage.write(rows).catch((cause: unknown) => {
         throw Object.assign(new StorageFailure("A write failed"), { cause });
       });
+      doubted = [];
     }
     stored = next;
-    const removed = keys.filter((key) => rows[key] === removedRow);
+    const removed = Object.keys(rows).filter((key) => rows[key] === removedRow);
     if (removed.length > 0)
       await storage
         .remove(removed)
@@ -109,6 +114,7 @@ export function createStore(
 
   async function read() {
     if (stored) return;
+    cancelRetry?.();
     try {
       const reading = readRows(await storage.readAll(), clock.now());
       if (Object.keys(reading.repairs).length > 0)
@@ -124,8 +130,16 @@ export function createStore(
     } catch (error) {
       stored = null;
       crashReports.record(error, "store.read");
+      cancelRetry = clock.after(
+        retryMs * 2 ** Math.min(failedReads++, 10),
+        load,
+      );
       publish({ ...state, live: { ...state.live, storage: "unread" } });
     }
+  }
+
+  async function load() {
+    if (!stored) await inTurn(read);
   }
 
   return {
@@ -151,6 +165,6 @@ export function createStore(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    load: async () => (stored ? undefined : inTurn(read)),
+    load,
   };
 }
