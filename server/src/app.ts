@@ -14,6 +14,7 @@ import { drain } from "./operations/drain.ts";
 import { serveHealth } from "./operations/health.ts";
 import { createMetricsServer } from "./operations/metrics.ts";
 import { keepPruning } from "./operations/pruning.ts";
+import { serveAudio } from "./sounds/serveAudio.ts";
 
 interface Address {
   host: string;
@@ -54,6 +55,8 @@ export async function startServer(
     requestTimeout: 120_000,
     trustProxy: options.trustProxy,
     exposeHeadRoutes: false,
+    // The contract judges an overlong id, so that the refusal names the field.
+    routerOptions: { maxParamLength: limits.requestBytes },
     // Its own 503 is not a `RefusalBody`, and the pool is open until the last request ends.
     return503OnClosing: false,
     frameworkErrors: sendRefusal,
@@ -78,6 +81,7 @@ export async function startServer(
     await serveOpenApi(app);
     serveHealth(app, db, feed);
     serveRoutes(app, context, handlers);
+    await app.register(serveAudio, { context });
     const url = await app.listen({ host, port });
     return { url, metricsUrl, prune, close: () => drain(app) };
   } catch (error) {

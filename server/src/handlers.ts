@@ -5,13 +5,15 @@ import type { Handlers } from "./http/handler.ts";
 import { joiningHandlers } from "./members/joining.ts";
 import { memberHandlers } from "./members/members.ts";
 import { profileHandlers } from "./profiles/profiles.ts";
+import { purchaseHandlers } from "./purchases/purchases.ts";
 import { reportHandlers } from "./reports/reports.ts";
 import { responseHandlers } from "./responses/responses.ts";
+import { soundHandlers } from "./sounds/sounds.ts";
 import { syncHandlers } from "./sync/sync.ts";
 import { countdownHandlers } from "./timers/countdowns.ts";
 import { presetHandlers } from "./timers/presets.ts";
 
-export const handlers = {
+export const handlers: Handlers = {
   ...syncHandlers,
   ...profileHandlers,
   ...groupHandlers,
@@ -23,4 +25,6 @@ export const handlers = {
   ...reportHandlers,
   ...presetHandlers,
   ...countdownHandlers,
-} as Partial<Handlers> as Handlers;
+  ...soundHandlers,
+  ...purchaseHandlers,
+};

@@ -1,12 +1,12 @@
 import { startServer } from "./app.ts";
 import { readConfig } from "./config.ts";
-import { refuseReceipts } from "./context.ts";
+import { createStoreChecker } from "./purchases/stores.ts";
 
 try {
   const server = await startServer({
     ...readConfig(process.env),
     now: Date.now,
-    checkReceipt: refuseReceipts,
+    checkReceipt: await createStoreChecker(process.env),
   });
   // Not `once`: npm passes on a signal that the terminal has already sent.
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, server.close);

@@ -4,6 +4,19 @@ import {
   type SoundFormat,
   soundFormats,
 } from "@social-clock/contract";
+import * as media from "mediabunny";
+
+// Its warnings about a file would land unformatted in the server's log.
+media.Logging.level = media.LogLevel.Silent;
+
+const containers: Record<SoundFormat, media.InputFormat> = {
+  mp3: media.MP3,
+  m4a: media.MP4,
+  aac: media.ADTS,
+  wav: media.WAVE,
+  flac: media.FLAC,
+  ogg: media.OGG,
+};
 
 export interface AudioFacts {
   format: SoundFormat;
@@ -18,17 +31,6 @@ export function soundTooLarge(): Refusal {
 
 /** The length comes from the frames themselves: an mp3's header can be wrong both ways. */
 async function measure(bytes: Uint8Array): Promise<AudioFacts | undefined> {
-  // It is large, and most processes never see an upload.
-  const media = await import("mediabunny");
-  media.Logging.level = media.LogLevel.Silent;
-  const containers = {
-    mp3: media.MP3,
-    m4a: media.MP4,
-    aac: media.ADTS,
-    wav: media.WAVE,
-    flac: media.FLAC,
-    ogg: media.OGG,
-  };
   const input = new media.Input({
     source: new media.BufferSource(bytes),
     formats: media.ALL_FORMATS,
