@@ -5,6 +5,8 @@ const transformed = [
   "@notifee",
   "@dr.pogodin",
   "immer",
+  "mediabunny",
+  "nitro-core",
   "uuid",
 ];
 
