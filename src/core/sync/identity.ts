@@ -1,5 +1,6 @@
 import type { Credentials } from "../../models/Profile";
 import type { Context } from "../context";
+import { StorageFailure } from "../failure";
 import type { Recipe } from "../storage/store";
 import { createTurns } from "../work";
 import { becomeProfile, replaceLostProfile } from "./becomeProfile";
@@ -59,7 +60,7 @@ export function createIdentity(context: Context): Identity {
     if (known) return written ? known : keep(known);
     await store.load();
     if (store.get().live.storage === "unread")
-      throw new Error("The profile cannot be read");
+      throw new StorageFailure("The profile cannot be read");
 
     const { incoming, ...credentials } = await readOrMake();
     const { profile } = store.get();
@@ -92,7 +93,9 @@ export function createIdentity(context: Context): Identity {
       inTurn(async () => {
         const credentials = await establish();
         if (onlyFrom && credentials.profileId !== onlyFrom) return;
-        await keystore.write({ ...credentials, incoming });
+        await keystore.write({ ...credentials, incoming }).catch(() => {
+          throw new StorageFailure("A keystore write failed");
+        });
         await store.save(recipe);
         await keep(switched(credentials, incoming));
       }),

@@ -34,17 +34,22 @@ function inLine(state: State, entry: OutboxEntry): OutboxEntry {
   return { ...entry, write: { ...write, input } as Write, follows: true };
 }
 
-/** Someone else's edit has taken the version that mine would have had, so the server could not tell them apart. */
+/**
+ * The write was made on an edit of mine that is gone. Someone else's edit has taken its version,
+ * or may yet, and the server could not tell the two apart.
+ */
 function lostItsBase(
   state: State,
   write: Write,
   basedOn: EnqueueOptions["basedOn"],
 ): boolean {
   const row = targetIn(groupsOf(state)[write.input.groupId], write);
-  if (!basedOn || !row || !("updatedBy" in row)) return false;
+  if (!row) return false;
+  if (row.version < (neededVersion(write) ?? 0)) return true;
   const me = state.profile?.id;
   return (
-    row.version === basedOn.version &&
+    "updatedBy" in row &&
+    row.version === basedOn?.version &&
     basedOn.updatedBy === me &&
     row.updatedBy !== me
   );

@@ -42,6 +42,26 @@ export function createTimeline(clock: Clock, store: Store): Timeline {
   const serverToWall = (instant: number) =>
     steadyToWall(instant - anchor().serverLead);
 
+  function observe() {
+    const now = steady();
+    const steadyLead = now - clock.now();
+    if (
+      anchor().bootId === bootId &&
+      Math.abs(steadyLead - anchor().steadyLead) < toleranceMs
+    )
+      return;
+    const steadyAtBoot = Math.round(now - clock.monotonic());
+    store.apply((draft) => {
+      Object.assign(draft.clockAnchor, { bootId, steadyAtBoot, steadyLead });
+    });
+  }
+
+  // A read that succeeds late brings an anchor that no event has checked.
+  store.subscribe(({ live }, previous) => {
+    if (previous.live.storage === "unread" && live.storage !== "unread")
+      observe();
+  });
+
   return {
     wall: () => clock.now(),
     steady,
@@ -51,18 +71,6 @@ export function createTimeline(clock: Clock, store: Store): Timeline {
     nowFor: ({ groupId }) => (groupId ? server() : steady()),
     wallFor: ({ groupId }, instant) =>
       groupId ? serverToWall(instant) : steadyToWall(instant),
-    observe() {
-      const now = steady();
-      const steadyLead = now - clock.now();
-      if (
-        anchor().bootId === bootId &&
-        Math.abs(steadyLead - anchor().steadyLead) < toleranceMs
-      )
-        return;
-      const steadyAtBoot = Math.round(now - clock.monotonic());
-      store.apply((draft) => {
-        Object.assign(draft.clockAnchor, { bootId, steadyAtBoot, steadyLead });
-      });
-    },
+    observe,
   };
 }
