@@ -2,8 +2,6 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import pg from "pg";
-
 import { createScratchDatabase } from "../../dev/server/database.ts";
 import { migrate } from "../src/database/migrate.ts";
 import {
@@ -22,7 +20,7 @@ import {
   presetIn,
 } from "./support/inputs.ts";
 import { syncedReplicaOf } from "./support/phone.ts";
-import { eventually, query, withServer } from "./support/server.ts";
+import { holdGroup, query, withServer } from "./support/server.ts";
 
 const server = withServer();
 const people = (count) => times(count, () => signUp(server.url));
@@ -169,26 +167,13 @@ for (const [route, fields] of [
     const target = { groupId, profileId: ben.id };
     await owner.call("updateGroup", { groupId, editPolicy: "admins" });
     await owner.call("setRole", { ...target, role: "admin" });
-    const holder = new pg.Client(server.databaseUrl);
-    await holder.connect();
-    t.after(() => holder.end());
-    const waiting = (count) =>
-      eventually(async () => {
-        const rows = await server.query(
-          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-        );
-        return rows.length === count;
-      });
 
-    await holder.query("begin");
-    await holder.query("select from groups where id = $1 for update", [
-      groupId,
-    ]);
+    const lock = await holdGroup(t, server, groupId);
     const change = owner.outcome(route, { ...target, ...fields });
-    await waiting(1);
+    await lock.waiters(1);
     const edit = ben.outcome("putAlarm", alarmIn(groupId));
-    await waiting(2);
-    await holder.query("commit");
+    await lock.waiters(2);
+    await lock.release();
     assert.deepEqual([await change, await edit], ["ok", "forbidden"]);
   });
 }

@@ -1,5 +1,5 @@
 import { feed, type PushMessage } from "@social-clock/contract";
-import { sql } from "kysely";
+import type { ClientBase } from "pg";
 import { WebSocket } from "ws";
 
 import type { Database } from "../database/tables.ts";
@@ -82,12 +82,12 @@ export function createHub(db: Database) {
   }
 
   /** A lost notice may have been a change, or a sign-out. */
-  async function catchUp(): Promise<void> {
+  async function catchUp(client: ClientBase): Promise<void> {
     const sockets = [...byProfile.values()].flat();
     if (sockets.length === 0) return;
-    const { rows } = await sql<{ token_hash: Buffer }>`
-      select token_hash from devices where profile_id = any (${[...byProfile.keys()]})`.execute(
-      db,
+    const { rows } = await client.query<{ token_hash: Buffer }>(
+      "select token_hash from devices where profile_id = any ($1)",
+      [[...byProfile.keys()]],
     );
     const valid = new Set(rows.map((device) => sessionOf(device.token_hash)));
     for (const socket of sockets) {

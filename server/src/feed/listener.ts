@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import type { FastifyBaseLogger } from "fastify";
+import type { ClientBase } from "pg";
 
 import { createPool } from "../database/pool.ts";
 import { epochSql } from "../sync/epoch.ts";
@@ -13,8 +14,8 @@ const retryMs = 250;
 
 interface Audience {
   deliver(notice: Notice): void;
-  /** Notices may have been lost. */
-  catchUp(): Promise<void>;
+  /** Notices may have been lost. It gets this connection, since the pool's may be dead as well. */
+  catchUp(client: ClientBase): Promise<void>;
 }
 
 export interface Listener {
@@ -59,7 +60,7 @@ export async function listen(
           `select ${epochSql} as epoch`,
         );
         // The connection is new, or a dump was restored under it.
-        if (rows[0]?.epoch !== known) await audience.catchUp();
+        if (rows[0]?.epoch !== known) await audience.catchUp(client);
         known = rows[0]?.epoch;
         connected = true;
         onListening();

@@ -18,7 +18,6 @@ function convert(schema: v.GenericSchema): JsonSchema {
   const converted = toJsonSchema(schema, {
     target: "draft-2020-12",
     errorMode: "ignore",
-    typeMode: "input",
   });
   delete converted.$schema;
   return converted;

@@ -65,3 +65,19 @@ export async function eventually(check, withinMs = 10_000) {
   }
   throw new Error(`Not within ${withinMs} ms: ${check}`);
 }
+
+/** Holds a group's lock, so that writes queue behind it in a known order. */
+export async function holdGroup(t, server, groupId) {
+  const holder = new pg.Client(server.databaseUrl);
+  await holder.connect();
+  t.after(() => holder.end());
+  await holder.query("begin");
+  await holder.query("select from groups where id = $1 for update", [groupId]);
+  const waiting =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  return {
+    waiters: (count) =>
+      eventually(async () => (await server.query(waiting)).length === count),
+    release: () => holder.query("commit"),
+  };
+}
