@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { type Alarm, wallTimeOf } from "./alarm.ts";
 import { Counter, Id, Instant, WallTime } from "./fields.ts";
 
 /** It carries the words that its sentence needs, so it reads after its target is gone. */
@@ -40,3 +41,18 @@ export const ActivityEvent = v.object({
   }),
 });
 export type ActivityEvent = v.InferOutput<typeof ActivityEvent>;
+
+/** What the feed says of an alarm, and of how an edit changed it. */
+export function alarmDetail(
+  alarm: Alarm,
+  former = alarm,
+): ActivityEvent["detail"] {
+  const time = wallTimeOf(alarm);
+  const formerTime = wallTimeOf(former);
+  return {
+    label: alarm.label,
+    time,
+    ...(formerTime !== time && { formerTime }),
+    ...(former.enabled !== alarm.enabled && { enabled: alarm.enabled }),
+  };
+}

@@ -89,6 +89,17 @@ export function choiceId(alarmId: string, profileId: string): string {
   return `${alarmId}:${profileId}`;
 }
 
+/** The choice of a member who switched an alarm off as they joined. */
+export function optedOut(alarmId: string, profileId: string): Choice {
+  const id = choiceId(alarmId, profileId);
+  return {
+    id,
+    alarmId,
+    profileId,
+    ...v.parse(ChoiceFields, { ringsForMe: false }),
+  };
+}
+
 /** The zone that an alarm's time and days are read in, for a phone in `deviceZone`. */
 export function alarmZone(
   alarm: Pick<AlarmFields, "zoneMode" | "groupZone">,

@@ -1,5 +1,5 @@
 import {
-  type Alarm,
+  alarmDetail,
   choiceId,
   isAnswer,
   isFor,
@@ -8,24 +8,12 @@ import {
   reportId,
   responseOf,
   supersedes,
-  wallTimeOf,
 } from "@social-clock/contract";
 import isEqual from "fast-deep-equal";
 
 import { asEditor, asMember, found, type Handlers } from "../context";
 import { revise } from "../revisions";
 import { checkNew, checkVersion, stamp } from "./editing";
-
-function describe(alarm: Alarm, former = alarm) {
-  const time = wallTimeOf(alarm);
-  const formerTime = wallTimeOf(former);
-  return {
-    label: alarm.label,
-    time,
-    ...(formerTime !== time && { formerTime }),
-    ...(former.enabled !== alarm.enabled && { enabled: alarm.enabled }),
-  };
-}
 
 export const alarmHandlers = {
   putAlarm(context, { expectedVersion, ...fields }) {
@@ -43,7 +31,7 @@ export const alarmHandlers = {
       revision: stored.revision,
     });
     const type = held ? "alarm_edited" : "alarm_created";
-    change.announce(type, alarm.id, describe(alarm, held));
+    change.announce(type, alarm.id, alarmDetail(alarm, held));
     return alarm;
   },
 
@@ -54,7 +42,7 @@ export const alarmHandlers = {
     checkVersion(alarm, expectedVersion);
     const change = revise(context, stored);
     change.remove("alarms", (row) => row.id === id);
-    change.announce("alarm_deleted", id, describe(alarm));
+    change.announce("alarm_deleted", id, alarmDetail(alarm));
     return {};
   },
 

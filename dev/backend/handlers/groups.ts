@@ -1,8 +1,8 @@
 import {
-  choiceId,
   emptyTables,
   limits,
   makeInviteCode,
+  optedOut,
   parseInvitation,
   Refusal,
 } from "@social-clock/contract";
@@ -88,14 +88,7 @@ export const groupHandlers = {
     const change = revise(context, stored);
     change.put("members", member);
     for (const alarmId of optOut.filter((id) => id in stored.alarms)) {
-      change.put("choices", {
-        id: choiceId(alarmId, profileId),
-        alarmId,
-        profileId,
-        ringsForMe: false,
-        skipDates: [],
-        pausedUntil: null,
-      });
+      change.put("choices", optedOut(alarmId, profileId));
     }
     change.announce("member_joined", null, {});
     context.push([profileId], { type: "sync" });

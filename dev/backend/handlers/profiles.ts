@@ -86,7 +86,7 @@ export const profileHandlers = {
   },
 
   recordPurchase({ data, profile, push }, receipt) {
-    const purchaseId = localTransactionId(receipt);
+    const purchaseId = `${receipt.store}:${localTransactionId(receipt)}`;
     const formerId = data.purchases[purchaseId] ?? profile.id;
     data.purchases[purchaseId] = profile.id;
     push([formerId, profile.id], { type: "sync" });

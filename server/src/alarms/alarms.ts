@@ -1,9 +1,8 @@
 import {
-  type ActivityEvent,
   type Alarm,
+  alarmDetail,
   choiceId,
   Refusal,
-  wallTimeOf,
 } from "@social-clock/contract";
 
 import type { GroupEdit } from "../groups/groupEdit.ts";
@@ -29,17 +28,6 @@ async function presentMembers(
   return [...new Set(ids)].filter((id) => members.has(id));
 }
 
-function describe(alarm: Alarm, former = alarm): ActivityEvent["detail"] {
-  const time = wallTimeOf(alarm);
-  const formerTime = wallTimeOf(former);
-  return {
-    label: alarm.label,
-    time,
-    ...(formerTime !== time && { formerTime }),
-    ...(former.enabled !== alarm.enabled && { enabled: alarm.enabled }),
-  };
-}
-
 export const alarmHandlers = {
   putAlarm: writing(
     async ({ groupId, id, expectedVersion, ...fields }, write) => {
@@ -55,7 +43,7 @@ export const alarmHandlers = {
       edit.log(
         held ? "alarm_edited" : "alarm_created",
         id,
-        describe(alarm, held),
+        alarmDetail(alarm, held),
       );
       return alarm;
     },
@@ -66,7 +54,7 @@ export const alarmHandlers = {
     const { edit, held } = await openVersion(write, "alarms", target);
     if (held) {
       edit.remove("alarms", held.id);
-      edit.log("alarm_deleted", held.id, describe(held));
+      edit.log("alarm_deleted", held.id, alarmDetail(held));
     }
     return {};
   }),

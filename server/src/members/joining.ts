@@ -1,4 +1,4 @@
-import { choiceId } from "@social-clock/contract";
+import { optedOut } from "@social-clock/contract";
 import { sql } from "kysely";
 
 import { tryInvitation, unknownCode } from "../groups/inviteCodes.ts";
@@ -35,14 +35,7 @@ export const joiningHandlers = {
         "alarms",
         sql`id = any (${optOut})`,
       )) {
-        edit.put("choices", {
-          id: choiceId(alarmId, profileId),
-          alarmId,
-          profileId,
-          ringsForMe: false,
-          skipDates: [],
-          pausedUntil: null,
-        });
+        edit.put("choices", optedOut(alarmId, profileId));
       }
       edit.log("member_joined", null, {});
       return edit.group;
