@@ -24,6 +24,8 @@ export interface PhoneOs {
     | "permissions"
     | "widgets"
   >;
+  /** Wraps the handler of every event, where the OS would otherwise sleep part-way through. */
+  stayingAwake?(handle: HandleEvent): HandleEvent;
   /** Registers this OS's own event sources and headless tasks. Called once, as the bundle loads. */
   listen(handle: HandleEvent): void;
 }

@@ -2,7 +2,6 @@ import { type TurboModule, TurboModuleRegistry } from "react-native";
 
 export type BackstopRing = {
   id: string;
-  target: string;
   at: number;
   title: string;
   volume: number;
@@ -31,8 +30,8 @@ export type BackstopRecord = {
 export interface Spec extends TurboModule {
   arm(ring: BackstopRing): Promise<void>;
   disarm(id: string): Promise<void>;
-  /** Disarms the rings with this id or target that are due. */
-  claim(idOrTarget: string): Promise<void>;
+  /** Disarms the ring if it is due, so a snooze under the same id stands. */
+  claim(id: string): Promise<void>;
   snoozed(): Promise<BackstopSnooze[]>;
   records(): Promise<BackstopRecord[]>;
   forgetRecords(ids: string[]): Promise<void>;

@@ -12,6 +12,8 @@ function toSystemEvent({ type, detail }: Event): SystemEvent | null {
     const action = detail.pressAction.id;
     return { type: "action", action, target: target ?? "", entry };
   }
+  if (type === EventType.APP_BLOCKED || type === EventType.CHANNEL_BLOCKED)
+    return { type: "changed" };
   return null;
 }
 

@@ -1,0 +1,93 @@
+import { events, ringEntry, services } from "../support/adapters";
+import { native, pressButton } from "../support/android";
+import { channels, displayed, nativeNotifee, service } from "../support/nativeNotifee";
+
+const { presenter, background } = services;
+const school = ringEntry("a").alert;
+const tea = ringEntry("b", { title: "Tea" }).alert;
+const systemExempted = 1024;
+const specialUse = 2 ** 30;
+
+const rings = () => [...displayed.values()].filter(({ android }) => android.fullScreenAction);
+const titles = () => rings().map(({ title }) => title);
+const serviceTypes = () => service.notification?.android.foregroundServiceTypes;
+
+afterEach(async () => {
+  await presenter.present([]);
+  await background.stayAlive(null);
+});
+
+test("a ring opens only the ringing activity, from a silent heads-up channel", async () => {
+  await presenter.present([school]);
+  const launchActivity = "app.socialclock.ringing.RingingActivity";
+  expect(rings()[0].android).toMatchObject({
+    channelId: "ringing",
+    category: "alarm",
+    fullScreenAction: { launchActivity },
+    pressAction: { launchActivity },
+  });
+  expect(channels.get("ringing")).toMatchObject({ importance: 4, vibration: false });
+  expect(channels.get("ringing").sound).toBeUndefined();
+  expect(await services.notifications.shown()).toEqual([]);
+});
+
+test("two rings both show, and the service lasts until the second is answered", async () => {
+  await presenter.present([school]);
+  await presenter.present([school, tea]);
+  expect(titles()).toEqual(["School", "Tea"]);
+
+  await presenter.present([tea]);
+  expect(titles()).toEqual(["Tea"]);
+  expect(serviceTypes()).toEqual([systemExempted]);
+  expect(native.WakeLockAndroid.held).toBe(true);
+
+  await presenter.present([]);
+  expect(displayed.size).toBe(0);
+  expect(service.notification).toBeNull();
+  expect(native.WakeLockAndroid.held).toBe(false);
+  expect(native.RingingAndroid.setRinging).toHaveBeenLastCalledWith(false);
+});
+
+test("a ring answered while it is being shown leaves nothing behind", async () => {
+  const showing = presenter.present([school]);
+  await Promise.resolve();
+  await Promise.all([showing, presenter.present([])]);
+  expect(displayed.size).toBe(0);
+});
+
+test("staying connected survives a ring, and holds no wake lock", async () => {
+  await background.stayAlive({ title: "Connected", body: "" });
+  expect(serviceTypes()).toEqual([specialUse]);
+  await presenter.present([school]);
+  expect(serviceTypes()).toEqual([systemExempted]);
+  await presenter.present([]);
+  expect(serviceTypes()).toEqual([specialUse]);
+  expect(service.notification.title).toBe("Connected");
+  expect(native.WakeLockAndroid.held).toBe(false);
+});
+
+test("a button answers its own ring, and the phone stays awake for the other", async () => {
+  await presenter.present([school, tea]);
+  await pressButton(rings()[1], "snooze");
+  expect(events()).toEqual([{ type: "action", action: "snooze", target: tea.target }]);
+  expect(native.WakeLockAndroid.held).toBe(true);
+});
+
+test("a ring still shows when Android refuses the service", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  nativeNotifee.displayNotification.mockRejectedValueOnce(new Error("ForegroundServiceStartNotAllowedException"));
+  await presenter.present([school]);
+  expect(service.notification).toBeNull();
+  expect(titles()).toEqual(["School"]);
+  expect(warn).toHaveBeenCalledWith("foregroundService", expect.any(Error));
+  warn.mockRestore();
+});
+
+test("the ring of a process that died is cleared", async () => {
+  await presenter.present([school]);
+  const [left] = rings();
+  await presenter.present([]);
+  displayed.set(left.id, left);
+  await presenter.present([]);
+  expect(rings()).toEqual([]);
+});

@@ -1,0 +1,38 @@
+import "intl-pluralrules";
+import "react-native-get-random-values";
+
+import { createElement } from "react";
+import { AppRegistry, Platform } from "react-native";
+
+import { createHttpBackend } from "./clients/httpBackend";
+import { createSocketPush } from "./clients/socketPush";
+import { createStoreBilling } from "./clients/storeBilling";
+import { startApp } from "./src/app/startApp";
+import { createPhone } from "./src/core/platform/device/createPhone";
+import { readServerUrl } from "./src/core/platform/device/serverUrl";
+
+// Each OS's adapters name native modules that only it has.
+const phone = createPhone(
+  Platform.OS === "ios"
+    ? require("./src/core/platform/device/ios/createIos").createIos
+    : require("./src/core/platform/device/android/createAndroid").createAndroid,
+);
+const serverUrl = readServerUrl(__DEV__);
+
+const core = startApp({
+  ...phone.services,
+  backend: createHttpBackend(serverUrl, phone.services.files),
+  push: createSocketPush(serverUrl, phone.services.keystore),
+  billing: createStoreBilling(),
+});
+phone.listen(core.handle);
+
+// A root is loaded when a window asks for it, so a ring or a sync in the background loads no screen.
+AppRegistry.registerComponent("SocialClock", () => {
+  const { App } = require("./src/app/App");
+  return () => createElement(App, { core });
+});
+AppRegistry.registerComponent("SocialClockRinging", () => {
+  const { LockScreenApp } = require("./src/app/LockScreenApp");
+  return () => createElement(LockScreenApp, { core });
+});
