@@ -11,6 +11,7 @@ import { createStoreChecker } from "../src/purchases/stores.ts";
 import { signUp, tally, times } from "./support/api.ts";
 import { createChain } from "./support/appleChain.ts";
 import { listenAs } from "./support/phone.ts";
+import { startInstance } from "./support/process.ts";
 import { withServer } from "./support/server.ts";
 
 const { root, receipt } = createChain();
@@ -60,13 +61,19 @@ test("of many who record one purchase at once, one keeps it", async () => {
   });
 });
 
-test("a store with no settings has every receipt refused", async () => {
-  const check = await createStoreChecker({});
-  for (const refused of [receipt(), localReceipt("mia")])
-    await assert.rejects(check(refused), {
-      code: "receipt_refused",
-      message: /not set up/,
-    });
+test("the production server refuses the local receipt, and any store that it has no settings for", async (t) => {
+  const { url } = await startInstance(t, server.databaseUrl, {
+    APPLE_APP_ID: "",
+    APPLE_ROOT_CERTIFICATE_FILE: "",
+    GOOGLE_SERVICE_ACCOUNT_FILE: "",
+  });
+  const mia = await signUp(url);
+  for (const refused of [localReceipt("mia"), receipt()])
+    assert.equal(
+      await mia.outcome("recordPurchase", refused),
+      "receipt_refused",
+    );
+  assert.equal(await supports(mia), false);
 });
 
 test("Apple's root may be DER or PEM, and Google's key may have a byte-order mark", async () => {
