@@ -18,6 +18,11 @@ function convert(schema: v.GenericSchema): JsonSchema {
   const converted = toJsonSchema(schema, {
     target: "draft-2020-12",
     errorMode: "ignore",
+    // JSON Schema's lengths count code points too.
+    overrideAction: ({ valibotAction: action, jsonSchema }) =>
+      action.type === "max_code_points" && "requirement" in action
+        ? { ...jsonSchema, maxLength: Number(action.requirement) }
+        : undefined,
   });
   delete converted.$schema;
   return converted;
