@@ -29,6 +29,15 @@ describe("another member's answer, with the app closed", () => {
     expect(ben.sounding()).toEqual([]);
   });
 
+  it("is sent again beside a request that hangs", async () => {
+    const { anna, ben, time } = await ringTogether();
+    anna.wire.tamper.postResponse = () =>
+      new Promise(() => (anna.wire.tamper = {}));
+    anna.press("up");
+    await time.advance(9000);
+    expect(ben.sounding()).toEqual([]);
+  });
+
   it("is sent again before the answering phone goes back to sleep", async () => {
     const { anna, ben, time } = await ringTogether();
     anna.wire.tamper.all = silence;

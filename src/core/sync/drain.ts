@@ -6,6 +6,9 @@ import { acknowledge, refuse, releaseHolds } from "./outcomes";
 import type { Session } from "./session";
 import { targetId } from "./writes";
 
+/** Short enough that a second try still stops the others' ring within 10 s. */
+const answerPatienceMs = 4000;
+
 const isUnsentAnswer = ({ write, acknowledged }: OutboxEntry) =>
   write.route === "postResponse" && !acknowledged;
 
@@ -55,9 +58,22 @@ export function createDrain(
       cancelRelease = services.clock.after(Math.min(...holds) - now, lane.run);
   }
 
+  /** An answer cannot wait for a dead connection to time out, so it is sent again beside it. */
+  async function request(entry: OutboxEntry): Promise<unknown> {
+    const { write, key } = entry;
+    const attempt = () => session.request(write.route, write.input, key);
+    if (!isUnsentAnswer(entry)) return attempt();
+    return new Promise((resolve, reject) => {
+      const cancel = services.clock.after(answerPatienceMs, () => {
+        if (store.get().outbox.includes(entry)) attempt().then(resolve, reject);
+      });
+      attempt().then(resolve, reject).finally(cancel);
+    });
+  }
+
   async function send(entry: OutboxEntry) {
     try {
-      await session.request(entry.write.route, entry.write.input, entry.key);
+      await request(entry);
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
       // First, so that the alarm goes straight from my time to the one that stands.

@@ -13,8 +13,8 @@ import { fetchToken } from "./transport";
 
 /** Calls as the present profile. One begun for a profile is never sent as another, nor is its reply given to another. */
 export interface Session {
-  /** Registers, or renews a refused token, as needed. So `use` may run twice. */
-  withToken<Result>(use: (token: string) => Promise<Result>): Promise<Result>;
+  /** Registers, or renews a refused token, as needed. So `call` may run twice. */
+  withToken<Result>(call: (token: string) => Promise<Result>): Promise<Result>;
   request<Name extends RouteName>(
     route: Name,
     input: RouteInput<Name>,
@@ -82,12 +82,12 @@ export function createSession(
     return renewal;
   }
 
-  async function withToken<Result>(use: (token: string) => Promise<Result>) {
+  async function withToken<Result>(call: (token: string) => Promise<Result>) {
     const profileId =
       store.get().profile?.id ?? (await identity.credentials()).profileId;
     const attempt = async (token: string) => {
       stillAs(profileId);
-      return use(token).finally(() => stillAs(profileId));
+      return call(token).finally(() => stillAs(profileId));
     };
     const token = await tokenFor(profileId);
     try {
