@@ -83,12 +83,15 @@ export function createSpeaker(
   function serviceFor(process: AppProcess): SoundPlayer {
     process.onDeath(() => (speaker.vibrating = false));
     return {
-      ...process.guard<Omit<SoundPlayer, "vibrate">>("sound", {
-        async play(source, options) {
-          const playback = start(source, options);
-          process.onDeath(playback.stop);
-          return playback;
-        },
+      async play(source, options) {
+        // The sound starts only after a call that has neither failed nor died.
+        await process.guard("sound", { play: async () => load(source) }).play();
+        if (!process.isAlive()) return new Promise<never>(() => undefined);
+        const playback = start(source, options);
+        process.onDeath(playback.stop);
+        return playback;
+      },
+      ...process.guard<Pick<SoundPlayer, "prepare">>("sound", {
         async prepare(path) {
           load({ path });
         },

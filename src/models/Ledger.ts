@@ -29,8 +29,10 @@ export type Timing = v.InferOutput<typeof Timing>;
 const ArmedAlarm = v.object({
   /** Null for a new alarm that is held. */
   timing: v.nullable(Timing),
-  /** Its newest time waits for a yes, and `timing` is the old one. */
-  held: v.boolean(),
+  /** The `setAt` of a newer time that waits for my yes. */
+  heldSetAt: v.nullable(v.number()),
+  /** The timing that stood before an edit of mine that is still queued. */
+  beforeMyEdit: v.nullable(Timing),
   /** The next ring. Only this one and later ones can ring late, or be missed. */
   awaited: v.nullable(Slot),
   /** A ring that keeps its old time, because word of the new one came too late. */
@@ -120,6 +122,8 @@ export type Occurrence = v.InferOutput<typeof Occurrence>;
 
 /** The ringing core's memory. */
 export const Ledger = v.object({
+  /** As of the last step. */
+  bootId: v.nullable(v.string()),
   alarms: v.record(v.string(), ArmedAlarm),
   countdowns: v.record(v.string(), WatchedCountdown),
   /** Those under way, and those that ended lately. */
@@ -128,6 +132,7 @@ export const Ledger = v.object({
 export type Ledger = v.InferOutput<typeof Ledger>;
 
 export const emptyLedger: Ledger = {
+  bootId: null,
   alarms: {},
   countdowns: {},
   occurrences: {},

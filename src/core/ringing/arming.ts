@@ -43,7 +43,7 @@ function isSounding({ state, now }: Snapshot, entry: ScheduleEntry): boolean {
 
 /** Brings the OS's schedule and notifications into line with the latest snapshot, and reports how that went. */
 export function createArming(context: Context, step: () => void) {
-  const { store, work, services } = context;
+  const { store, work, time, services } = context;
   const { reconcile, distrust } = createReconciler(context);
   const updateShade = createShade(context);
   let latest: Snapshot;
@@ -54,16 +54,22 @@ export function createArming(context: Context, step: () => void) {
     const snapshot = latest;
     const { state, now, traits, wording } = snapshot;
     const wanted = plan(state, now, traits, wording);
+    const isTolerated = ({ id }: ScheduleEntry) => isUnaccounted(snapshot, id);
     cancelRetry?.();
     cancelRetry = services.clock.after(retryMs, step);
     const result = await reconcile({
       wanted,
       cap: traits.cap,
       isSpared: (entry) =>
-        isSounding(snapshot, entry) || isUnaccounted(snapshot, entry.id),
+        isSounding(snapshot, entry) ||
+        (state.live.storage === "unread" && isTolerated(entry)),
+      isTolerated,
     });
     if (result.complete) cancelRetry();
 
+    // An entry whose time has passed is not offered again, so its refusal stands.
+    for (const { id, at } of wanted)
+      if (at <= time.wall() && refused.has(id)) result.refused.add(id);
     const newlyRefused = [...result.refused].some((id) => !refused.has(id));
     refused = result.refused;
     if (newlyRefused) step();

@@ -25,8 +25,11 @@ export function isHeld(state: State, alarm: Alarm, offered: Timing): boolean {
   if (!groupId || !state.quietHours[groupId] || !state.profile) return false;
   const me = state.profile.id;
   const armed = state.ledger.alarms[alarm.id];
-  if (armed?.timing && isSameTime(armed.timing, offered)) return false;
-  if (alarm.updatedBy === me) return false;
+  const agreed = [armed?.timing, armed?.beforeMyEdit].some(
+    (timing) => timing?.date === offered.date && isSameTime(timing, offered),
+  );
+  const setByMe = alarm.updatedBy === me && alarm.setAt !== armed?.heldSetAt;
+  if (agreed || setByMe) return false;
 
   // Joining shows the alarms that are there, each with its switch.
   const joinedAt = state.groups[groupId]?.members[me]?.joinedAt ?? 0;

@@ -9,6 +9,8 @@ export interface Order {
   cap: number;
   /** An entry that must stay although it is not wanted. */
   isSpared(entry: ScheduleEntry): boolean;
+  /** One that stays unless its place is needed. */
+  isTolerated(entry: ScheduleEntry): boolean;
 }
 
 export interface Reconciled {
@@ -31,6 +33,7 @@ export function createReconciler({ services, time }: Context) {
     wanted,
     cap,
     isSpared,
+    isTolerated,
   }: Order): Promise<Reconciled> {
     const written = trusted;
     const listed = await twice(() => scheduler.list());
@@ -38,7 +41,10 @@ export function createReconciler({ services, time }: Context) {
     const wantedIds = new Set(wanted.map(({ id }) => id));
     const surplus = listed
       .filter((entry) => !wantedIds.has(entry.id) && !isSpared(entry))
-      .sort((a, b) => a.at - b.at);
+      .sort(
+        (a, b) =>
+          Number(isTolerated(b)) - Number(isTolerated(a)) || a.at - b.at,
+      );
     const result = { refused: new Set<string>(), complete: true };
 
     async function succeeds(call: () => Promise<void>) {
@@ -76,7 +82,7 @@ export function createReconciler({ services, time }: Context) {
       if (await add(entry)) written.add(entry.id);
       else result.refused.add(entry.id);
     }
-    for (const entry of surplus) await remove(entry);
+    for (const entry of surplus) if (!isTolerated(entry)) await remove(entry);
     return result;
   }
 

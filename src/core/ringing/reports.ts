@@ -33,7 +33,7 @@ export function reportsOf(
           0,
           ...Object.values(alarms).map(({ revision }) => revision),
         ),
-        held: ids.filter((id) => armed[id]?.held),
+        held: ids.filter((id) => typeof armed[id]?.heldSetAt === "number"),
         unarmed: ids.filter(isUnarmed),
         blocker: blockerOf(state, traits),
       };

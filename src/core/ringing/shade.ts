@@ -13,7 +13,7 @@ export function missedNotices({ notices }: State): MissedNotice[] {
 }
 
 /** Keeps the notifications of waiting snoozes on display, and takes down those that no longer hold. */
-export function createShade({ services: { notifications } }: Context) {
+export function createShade({ store, services: { notifications } }: Context) {
   let posted: LocalNotification[] = [];
 
   return async (
@@ -35,7 +35,7 @@ export function createShade({ services: { notifications } }: Context) {
 
     const holding = new Set([
       ...snoozes
-        .concat(missedNotices(state).map(wording.missed))
+        .concat(missedNotices(store.get()).map(wording.missed))
         .map(({ id }) => id),
       ...Object.entries(state.ledger.alarms).map(
         ([id, { awaited }]) =>

@@ -20,8 +20,13 @@ import { repeatGuardMs } from "./rules";
 import { type Schedule, scheduleOf, slotsAfter, timingOf } from "./schedule";
 
 /** How an alarm stands on this phone. It is right even before the ledger has caught up with an edit. */
-export interface Standing extends Omit<ArmedAlarm, "awaited"> {
+export interface Standing extends Pick<
+  ArmedAlarm,
+  "timing" | "kept" | "spent"
+> {
   alarm: Alarm;
+  /** Its newest time waits for my yes, and `timing` is the old one. */
+  held: boolean;
   /** Null when it does not ring for me. */
   schedule: Schedule | null;
   /** The ledger holds another timing, or none. */
@@ -45,7 +50,9 @@ export function standingOf(state: State, alarm: Alarm): Standing {
   const armed = state.ledger.alarms[alarm.id];
   const offered = timingOf(alarm, zone, armed?.timing);
   const held = isHeld(state, alarm, offered);
-  const timing = held ? (armed?.timing ?? null) : offered;
+  const timing = held
+    ? (armed?.beforeMyEdit ?? armed?.timing ?? null)
+    : offered;
   const same = armed && equal(armed.timing, timing) ? armed : null;
   return {
     alarm,

@@ -47,6 +47,7 @@ function finishOneOff({ state, draft, now }: Turn, alarm: Alarm) {
 /** Puts away what has rung: one-offs, personal timers, and old history. */
 export function tidyUp(turn: Turn): void {
   const { state, draft, steady } = turn;
+  draft.ledger.bootId = state.clockAnchor.bootId;
   for (const alarm of Object.values(alarmsOf(state)))
     if (state.ledger.alarms[alarm.id]?.timing?.date) finishOneOff(turn, alarm);
 

@@ -5,6 +5,7 @@ import type { ArmedAlarm, Slot } from "../../../models/Ledger";
 import { alarmsOf } from "../../sync/view";
 import { dayMs } from "../../time/dates";
 import { instantOf } from "../../time/zones";
+import { settlingAnswer } from "../answers";
 import { readPayload } from "../ids";
 import { alarmRing, alarmRingId, reduce } from "../occurrence";
 import { lateLimitMs, ringsAhead } from "../rules";
@@ -68,10 +69,9 @@ function slotsSince(
   schedule: Schedule,
   first: Pick<Slot, "date">,
 ) {
-  const from = Math.min(
-    eveOf(schedule, first.date),
-    (standing.kept?.dueAt ?? Infinity) - 1,
-  );
+  const { kept } = standing;
+  const eve = eveOf(schedule, first.date);
+  const from = kept?.date === first.date ? Math.min(eve, kept.dueAt - 1) : eve;
   const [earliest] = mySlots(state, standing, from, 1);
   if (!earliest || earliest.dueAt > now) return [];
   const lately = Math.max(earliest.dueAt, now - ringsAhead * dayMs);
@@ -140,11 +140,24 @@ function proven(turn: Turn, standing: Standing): Slot[] {
   });
 }
 
+/** A ring that was answered before it could sound here is entered all the same, so that the user learns why. */
+function enterIfSettled(
+  { state, draft, now }: Turn,
+  { alarm, schedule }: Standing,
+  slot: Slot,
+) {
+  if (!schedule || !settlingAnswer(state, alarm, schedule, slot)) return;
+  const ring = alarmRing(state, alarm, slot);
+  if (!state.ledger.occurrences[ring.id]) enter(draft, ring, now);
+}
+
 function advanceAlarm(turn: Turn, alarm: Alarm) {
   const { state, draft, now } = turn;
   const armed = state.ledger.alarms[alarm.id];
   const standing = standingOf(state, alarm);
   if (armed && standing.changed) endRetimed(turn, standing, armed);
+
+  if (armed?.awaited) enterIfSettled(turn, standing, armed.awaited);
 
   const { due, kept } = follow(turn, standing, armed?.awaited ?? null);
   standing.kept = kept;
@@ -154,7 +167,17 @@ function advanceAlarm(turn: Turn, alarm: Alarm) {
 
   const { timing, held, spent } = standing;
   const [awaited = null] = comingSlots(state, standing, now, 1);
-  const next = { timing, held, awaited, kept, spent };
+  const confirmed = state.groups[alarm.groupId ?? ""]?.alarms[alarm.id];
+  const isQueued = confirmed && confirmed.version !== alarm.version;
+  const next = {
+    timing,
+    heldSetAt: held ? alarm.setAt : null,
+    beforeMyEdit:
+      armed && isQueued ? (armed.beforeMyEdit ?? armed.timing) : null,
+    awaited,
+    kept,
+    spent,
+  };
   if (!equal(armed, next)) draft.ledger.alarms[alarm.id] = next;
 }
 

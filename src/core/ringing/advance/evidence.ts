@@ -4,7 +4,7 @@ import type { Occurrence } from "../../../models/Ledger";
 import type { RingEntry } from "../../platform/scheduler";
 import { toSteady } from "../clocks";
 import { readPayload } from "../ids";
-import { isActive, reduce } from "../occurrence";
+import { reduce } from "../occurrence";
 import { repeatGuardMs } from "../rules";
 import { enter, type Moment, type Turn } from "./turn";
 
@@ -54,7 +54,7 @@ function takeFired(turn: Turn, entry: RingEntry) {
   const snoozesRung = known
     ? known.snoozes - Number(known.state === "snoozed")
     : 0;
-  if (!known || (isActive(known) && described.snoozes > snoozesRung))
+  if (!known || (known.state !== "answered" && described.snoozes > snoozesRung))
     enter(turn.draft, described, turn.now);
 }
 

@@ -84,15 +84,18 @@ export function deadlineOf(
   return Math.min(shownAt + ringTimeoutMs, ring.at + lateLimitMs);
 }
 
+function wasOff(
+  { ledger, clockAnchor }: Turn["state"],
+  { at }: Occurrence,
+): boolean {
+  return ledger.bootId !== clockAnchor.bootId && at < clockAnchor.steadyAtBoot;
+}
+
 function wasSoundedByOs(
   { state, rungBy, listed, unarmed, now }: Turn,
   ring: Occurrence,
 ): boolean {
-  if (
-    rungBy === "app" ||
-    ring.at < state.clockAnchor.steadyAtBoot ||
-    unarmed.has(ring.id)
-  )
+  if (rungBy === "app" || wasOff(state, ring) || unarmed.has(ring.id))
     return false;
   // AlarmKit lists an entry while it rings; a notification leaves the list when it is delivered.
   return rungBy === "system"
@@ -102,7 +105,7 @@ function wasSoundedByOs(
 }
 
 function whyMissed({ state, rungBy }: Turn, ring: Occurrence): Outcome {
-  if (ring.at < state.clockAnchor.steadyAtBoot) return "phoneOff";
+  if (wasOff(state, ring)) return "phoneOff";
   if (!isPermitted(state.live.permissions, rungBy)) return "noPermission";
   return ring.soundedAt === null ? "passedOver" : "unanswered";
 }
