@@ -1,8 +1,17 @@
 import { type Core, createCore } from "../core/core";
 import type { Services } from "../core/platform/services";
+import { announceGroupNews } from "../features/groups/services/notifications";
+import { clearLeftoverExports } from "../features/profile/services/exportProfile";
+import { recordLatePurchases } from "../features/profile/services/purchase";
+import { keepSoundFiles } from "../features/sounds/services/soundFiles";
 
 /** The features' work that goes on with no screen. None of it may import React. */
-const followers: ((core: Core) => void)[] = [];
+const followers: ((core: Core) => void)[] = [
+  announceGroupNews,
+  keepSoundFiles,
+  recordLatePurchases,
+  clearLeftoverExports,
+];
 
 /** Starts the app in this process, whether or not a screen will be shown. */
 export function startApp(services: Services): Core {

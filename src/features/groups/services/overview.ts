@@ -31,6 +31,10 @@ export const newestFirst = memoise(
     Object.values(activity).sort((a, b) => b.revision - a.revision),
 );
 
+export function recentActivity(state: State, groupId: string) {
+  return newestFirst(state.groups[groupId]?.activity ?? {});
+}
+
 export function sharedAlarmsOf(state: State, groupId: string) {
   return Object.values(groupsOf(state)[groupId]?.alarms ?? {});
 }

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Group } from "@social-clock/contract";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+
+import { QuietText } from "../../../components/QuietText";
+import { useSelector } from "../../../hooks/useSelector";
+import { radius, spacing } from "../../../theme/spacing";
+import { useColors } from "../../../theme/theme";
+import { membersOf } from "../services/overview";
+import { Faces } from "./Faces";
+import { NextSharedItem } from "./NextSharedItem";
+
+export function GroupCard({ group: { id, name } }: { group: Group }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const members = useSelector((state) => membersOf(state, id));
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={() => navigation.navigate("GroupDetail", { groupId: id })}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+      testID="group-card"
+    >
+      <View style={styles.content}>
+        <View style={styles.head}>
+          <View style={styles.name}>
+            <Text variant="titleLarge">{name}</Text>
+            <QuietText>
+              {t("groups.memberCount", { count: members.length })}
+            </QuietText>
+          </View>
+          <Faces members={members.slice(0, 3)} size={32} />
+        </View>
+        <View
+          style={[styles.rule, { backgroundColor: colors.outlineVariant }]}
+        />
+        <NextSharedItem groupId={id} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card },
+  content: { gap: spacing.md, padding: spacing.base },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+  rule: { height: 1 },
+});

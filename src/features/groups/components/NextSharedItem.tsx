@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+
+import { QuietText } from "../../../components/QuietText";
+import { countdownsOf } from "../../../core/sync/view";
+import { useSelector } from "../../../hooks/useSelector";
+import { spacing } from "../../../theme/spacing";
+import { useColors } from "../../../theme/theme";
+import { useWording } from "../../alarms/hooks/useWording";
+import { describeInstant } from "../../alarms/services/wording";
+import { CountdownDigits } from "../../timers/components/CountdownDigits";
+import { useCountdownIds } from "../../timers/hooks/useCountdownIds";
+import { nextSharedRing } from "../services/overview";
+
+interface ItemProps {
+  icon: string;
+  label: string;
+  children: ReactNode;
+}
+
+function Item({ icon, label, children }: ItemProps) {
+  return (
+    <View style={styles.item}>
+      <Icon source={icon} size={24} color={useColors().primary} />
+      <View style={styles.text}>
+        {children}
+        {label ? <QuietText numberOfLines={2}>{label}</QuietText> : null}
+      </View>
+    </View>
+  );
+}
+
+/** A group's running countdown, and the alarm of its that next rings for me. */
+export function NextSharedItem({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const [countdownId = ""] = useCountdownIds(groupId);
+  const countdown = useSelector((state) => countdownsOf(state)[countdownId]);
+  const ring = useSelector((state) =>
+    nextSharedRing(state, groupId, wording.now),
+  );
+
+  if (!countdown && !ring)
+    return <QuietText>{t("groups.list.nothingNext")}</QuietText>;
+  return (
+    <>
+      {countdown && (
+        <Item
+          icon={
+            countdown.state === "paused"
+              ? "timer-pause-outline"
+              : "timer-outline"
+          }
+          label={countdown.label}
+        >
+          <CountdownDigits countdown={countdown} size={24} />
+        </Item>
+      )}
+      {ring && (
+        <Item icon="alarm" label={ring.label}>
+          <Text variant="headlineSmall">
+            {describeInstant(wording, ring.dueAt)}
+          </Text>
+        </Item>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1, alignItems: "flex-start" },
+});

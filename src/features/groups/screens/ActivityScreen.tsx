@@ -1,0 +1,98 @@
+import { limits } from "@social-clock/contract";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { FailureText } from "../../../components/FailureText";
+import { QuietText } from "../../../components/QuietText";
+import {
+  type ListSection,
+  SectionedList,
+} from "../../../components/SectionedList";
+import { localTime } from "../../../core/time/zones";
+import type { ScreenProps } from "../../../models/routes";
+import { spacing } from "../../../theme/spacing";
+import { useWording } from "../../alarms/hooks/useWording";
+import { describeDate } from "../../alarms/services/wording";
+import { ActivityRow } from "../components/ActivityRow";
+import { GroupScreen } from "../components/GroupScreen";
+import { useActivity } from "../hooks/useActivity";
+import { useRefresh } from "../hooks/useRefresh";
+
+function Feed({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const refresh = useRefresh();
+  const { events, atEnd, busy, failure, loadOlder } = useActivity(groupId);
+
+  // An answer given offline arrives late, and belongs at the time of its tap.
+  const days = new Map<string, ListSection>();
+  for (const event of [...events].sort((a, b) => b.at - a.at)) {
+    const { date, ...time } = localTime(event.at, wording.zone);
+    const day = days.get(date) ?? {
+      key: date,
+      title: describeDate(wording, date),
+      rows: [],
+    };
+    day.rows.push(
+      <ActivityRow
+        key={event.id}
+        event={event}
+        when={wording.format.time(time)}
+      />,
+    );
+    days.set(date, day);
+  }
+
+  const end = (
+    <View style={styles.end}>
+      <FailureText>{failure}</FailureText>
+      {atEnd ? (
+        <QuietText>{t("groups.activity.end", limits)}</QuietText>
+      ) : (
+        <Button
+          label={t(failure ? "common.retry" : "groups.activity.older")}
+          busy={busy}
+          onPress={loadOlder}
+          testID="activity-older"
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <SectionedList
+      {...refresh}
+      tabIndex={0}
+      sections={[...days.values()]}
+      onEndReached={failure ? undefined : loadOlder}
+      ListEmptyComponent={
+        <EmptyState
+          icon="history"
+          title={t("groups.activity.emptyTitle")}
+          body={t("groups.activity.emptyBody")}
+        />
+      }
+      ListFooterComponent={events.length > 0 ? end : null}
+      testID="feed"
+    />
+  );
+}
+
+export function ActivityScreen({ route }: ScreenProps<"Activity">) {
+  const { t } = useTranslation();
+  return (
+    <GroupScreen
+      groupId={route.params.groupId}
+      title={t("groups.activity.title")}
+      testID="activity"
+    >
+      {({ id }) => <Feed groupId={id} />}
+    </GroupScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,66 @@
+import { type ActivityEvent, alarmZone } from "@social-clock/contract";
+import type { TFunction } from "i18next";
+
+import { createFormat, timeOfDay, uses24h } from "../../../core/time/format";
+import { offsetAt } from "../../../core/time/zones";
+import type { State } from "../../../models/State";
+import { zoneLabel } from "../../worldClock/services/zoneLabel";
+
+function happeningOf({ type, detail }: ActivityEvent) {
+  switch (type) {
+    case "alarm_edited":
+      if (detail.enabled === false) return "alarm_off";
+      if (detail.enabled) return "alarm_on";
+      return detail.formerTime ? "alarm_moved" : type;
+    case "answered":
+      return detail.action ?? "dismissed";
+    case "member_left":
+      return detail.removed ? "member_removed" : type;
+    default:
+      return type;
+  }
+}
+
+/** Under the name that they have now, or had when they left. Null once their profile is deleted. */
+export function actorOf(
+  { groups }: State,
+  { groupId, actorId: id, actorName }: ActivityEvent,
+) {
+  if (id === null || actorName === null) return null;
+  return {
+    id,
+    displayName: groups[groupId]?.members[id]?.displayName ?? actorName,
+  };
+}
+
+/** "Mia moved School from 06:30 to 06:00" */
+export function describeEvent(
+  t: TFunction,
+  state: State,
+  event: ActivityEvent,
+): string {
+  const { groupId, targetId, type, detail, at } = event;
+  const format = createFormat(t, uses24h(state));
+  const clock = (wallTime?: string) =>
+    wallTime && format.time(timeOfDay(wallTime));
+  const sentence = t(`groups.events.${happeningOf(event)}`, {
+    name: actorOf(state, event)?.displayName ?? t("groups.events.formerMember"),
+    label:
+      detail.label ||
+      t(
+        type.startsWith("countdown")
+          ? "groups.events.aCountdown"
+          : "groups.events.anAlarm",
+      ),
+    time: clock(detail.time),
+    formerTime: clock(detail.formerTime),
+    duration: detail.durationSec && format.duration(detail.durationSec),
+  });
+
+  const alarm = state.groups[groupId]?.alarms[targetId ?? ""];
+  const here = state.live.zone;
+  const zone = alarm ? alarmZone(alarm, here) : here;
+  return offsetAt(at, zone) === offsetAt(at, here)
+    ? sentence
+    : t("groups.events.inZone", { sentence, zone: zoneLabel(zone) });
+}
