@@ -1,6 +1,9 @@
 module.exports = {
   presets: ["module:@react-native/babel-preset"],
-  plugins: ["react-native-worklets/plugin"],
+  plugins: [
+    "@babel/plugin-transform-export-namespace-from",
+    "react-native-worklets/plugin",
+  ],
   env: {
     production: { plugins: ["react-native-paper/babel"] },
   },

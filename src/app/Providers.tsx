@@ -4,7 +4,7 @@ import MaterialDesignIcons, {
 import { Provider as AtomsProvider } from "jotai";
 import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react";
 import { I18nextProvider } from "react-i18next";
-import { StatusBar, useColorScheme } from "react-native";
+import { Appearance, StatusBar, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import {
@@ -33,6 +33,14 @@ function Themed({ children }: { children: ReactNode }) {
   const choice = useSelector((state) => state.settings.theme);
   const system = useColorScheme();
   const dark = (choice === "system" ? system : choice) === "dark";
+
+  // So that the system's pickers and keyboard match. A browser has no such call.
+  useEffect(
+    () =>
+      Appearance.setColorScheme?.(choice === "system" ? "unspecified" : choice),
+    [choice],
+  );
+
   return (
     <PaperProvider
       theme={dark ? darkTheme : lightTheme}

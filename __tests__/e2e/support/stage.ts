@@ -63,7 +63,7 @@ export const test = base.extend<{ beginning: string; stage: Stage }>({
     });
     context.on("weberror", (error) => errors.push(String(error.error().stack)));
     await context.addInitScript(
-      (lead) => (localStorage.timeLead ??= lead),
+      (lead) => location.host && (localStorage.timeLead ??= lead),
       Date.parse(beginning) - Date.now(),
     );
 
