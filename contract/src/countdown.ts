@@ -6,7 +6,7 @@ const extensionSec = 60;
 export function startCountdown(
   fields: CountdownFields,
   groupId: string | null,
-  startedBy: string,
+  startedBy: string | null,
 ): Countdown {
   return {
     ...fields,

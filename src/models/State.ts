@@ -1,7 +1,6 @@
 import {
   Alarm,
   type AlarmResponse,
-  Countdown,
   GroupState,
   type ReportFields,
   TimerPreset,
@@ -9,6 +8,7 @@ import {
 import * as v from "valibot";
 
 import { ClockAnchor, unanchored } from "./ClockAnchor";
+import { PersonalCountdown } from "./Countdown";
 import { emptyLedger, Ledger } from "./Ledger";
 import { Notice } from "./Notice";
 import { OutboxEntry } from "./Outbox";
@@ -33,7 +33,7 @@ export const StoredState = v.object({
   alarms: byId(Alarm),
   presets: byId(TimerPreset),
   /** A personal countdown's `startAtUtc` is on the steady clock. */
-  countdowns: byId(Countdown),
+  countdowns: byId(PersonalCountdown),
   sounds: byId(PersonalSound),
   stopwatch: Stopwatch,
   worldClocks: v.array(WorldClock),

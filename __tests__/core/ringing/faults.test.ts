@@ -145,6 +145,22 @@ describe("an alarm still rings", () => {
   });
 });
 
+describe("an answer that storage will not take", () => {
+  it("still keeps the next process from ringing again", async () => {
+    const { phone } = await withAlarm();
+    failEvery(phone, "storage.write");
+    dismissEverything(phone);
+    for (const time of ["07:05", "07:20"]) {
+      await until(phone, time);
+      await act(phone, "send", { type: "backgroundFetch" });
+    }
+    phone.app.fault = undefined;
+    await act(phone, "open");
+    expect(rang(phone)).toEqual(["07:00"]);
+    expect(phone.armed().filter(({ kind }) => kind === "wake")).toEqual([]);
+  });
+});
+
 describe("an entry that the OS would not give up", () => {
   it("does not ring an alarm that is off", async () => {
     const { phone, id } = await withAlarm();

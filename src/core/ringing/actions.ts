@@ -135,7 +135,8 @@ export function releasing(
     const timing = timingOf(alarm, draft.live.zone);
     draft.ledger.alarms[alarmId] = {
       timing,
-      held: false,
+      heldSetAt: null,
+      beforeMyEdit: null,
       awaited: null,
       kept: null,
       spent: null,

@@ -1,15 +1,14 @@
-import type { Alarm } from "@social-clock/contract";
-
 import type { Occurrence, Slot } from "../../models/Ledger";
 import type { State } from "../../models/State";
 import type { SchedulerTraits } from "../platform/scheduler";
 import { alarmsOf, countdownsOf } from "../sync/view";
+import { dayMs } from "../time/dates";
 import { toWall } from "./clocks";
 import { endsOf } from "./countdownEnds";
 import { alarmRing, reduce } from "./occurrence";
 import { ringsAhead, ringTimeoutMs } from "./rules";
 import { activeRings } from "./selectors";
-import { comingSlots, standingOf } from "./standing";
+import { comingSlots, type Standing, standingOf } from "./standing";
 
 export interface Item {
   /** On the wall clock. It is past only for what rings now. */
@@ -26,29 +25,39 @@ interface Agenda {
   runsOutAt: number;
 }
 
+function soonest<Entry extends { slot: Slot }>(
+  entries: Entry[],
+  count: number,
+): Entry[] {
+  return entries.sort((a, b) => a.slot.dueAt - b.slot.dueAt).slice(0, count);
+}
+
 function alarmItems(state: State, now: number, count: number): Agenda {
-  const slots: { alarm: Alarm; slot: Slot; isNext: boolean }[] = [];
-  let runsOutAt = Infinity;
+  const nexts: { standing: Standing; slot: Slot; isNext: boolean }[] = [];
   for (const alarm of Object.values(alarmsOf(state))) {
-    const coming = comingSlots(
-      state,
-      standingOf(state, alarm),
-      now,
-      ringsAhead,
-    );
-    coming.forEach((slot, index) =>
-      slots.push({ alarm, slot, isNext: index === 0 }),
-    );
-    runsOutAt = Math.min(runsOutAt, coming[ringsAhead - 1]?.dueAt ?? Infinity);
+    const standing = standingOf(state, alarm);
+    const slot = comingSlots(state, standing, now, 1)[0];
+    if (slot) nexts.push({ standing, slot, isNext: true });
   }
-  const items = slots
-    .sort((a, b) => a.slot.dueAt - b.slot.dueAt)
-    .slice(0, count)
-    .map(({ alarm, slot, isNext }) => ({
+
+  // Later rings are worked out only as far as they could still find a place.
+  const firsts = soonest(nexts, count);
+  const horizon = firsts[count - 1]?.slot.dueAt ?? Infinity;
+  let runsOutAt = Infinity;
+  const laters = firsts.flatMap(({ standing, slot: { dueAt } }) => {
+    const more = Math.min(ringsAhead - 1, Math.ceil((horizon - dueAt) / dayMs));
+    const slots = comingSlots(state, standing, now, more + 1);
+    runsOutAt = Math.min(runsOutAt, slots[ringsAhead - 1]?.dueAt ?? Infinity);
+    return slots.slice(1).map((slot) => ({ standing, slot, isNext: false }));
+  });
+
+  const items = soonest(firsts.concat(laters), count).map(
+    ({ standing, slot, isNext }) => ({
       at: slot.dueAt,
-      ring: alarmRing(state, alarm, slot),
+      ring: alarmRing(state, standing.alarm, slot),
       isNext,
-    }));
+    }),
+  );
   return { items, runsOutAt };
 }
 

@@ -5,6 +5,7 @@ import type { Context } from "../context";
 import type { ScheduleEntry, SchedulerTraits } from "../platform/scheduler";
 import { sourceOf } from "./ids";
 import { plan } from "./plan";
+import { receiptsOf } from "./receipts";
 import { createReconciler } from "./reconciler";
 import { reportsOf } from "./reports";
 import { ringingNow } from "./selectors";
@@ -17,6 +18,8 @@ export interface Snapshot {
   now: number;
   traits: SchedulerTraits;
   wording: Wording;
+  /** Storage may not hold the ledger. */
+  unstored: boolean;
   isUnread(sourceId: string): boolean;
 }
 
@@ -53,7 +56,14 @@ export function createArming(context: Context, step: () => void) {
   const schedule = work.serial("ringing.schedule", async () => {
     const snapshot = latest;
     const { state, now, traits, wording } = snapshot;
-    const wanted = plan(state, now, traits, wording);
+    const receipts =
+      snapshot.unstored && traits.rungBy === "app"
+        ? receiptsOf(state, now)
+        : [];
+    const cap = traits.cap - receipts.length;
+    const wanted = plan(state, now, { ...traits, cap }, wording).concat(
+      receipts,
+    );
     const isTolerated = ({ id }: ScheduleEntry) => isUnaccounted(snapshot, id);
     cancelRetry?.();
     cancelRetry = services.clock.after(retryMs, step);

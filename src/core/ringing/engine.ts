@@ -1,11 +1,7 @@
 import type { State } from "../../models/State";
 import type { Context } from "../context";
-import type {
-  RingEntry,
-  RingRecord,
-  SchedulerTraits,
-} from "../platform/scheduler";
-import { alarmsOf, countdownsOf } from "../sync/view";
+import type { RingRecord } from "../platform/scheduler";
+import { countdownsOf } from "../sync/view";
 import { dayMs } from "../time/dates";
 import { tellGroups } from "./actions";
 import { advance } from "./advance/advance";
@@ -15,6 +11,8 @@ import { createArming } from "./arming";
 import { toSteady, toWall } from "./clocks";
 import { endsOf } from "./countdownEnds";
 import { entryIdOf, readPayload } from "./ids";
+import { createLookout } from "./lookout";
+import { isReceipt } from "./receipts";
 import { appMakesSound } from "./rules";
 import { activeRings, ringingNow } from "./selectors";
 import { missedNotices } from "./shade";
@@ -57,92 +55,52 @@ function soundedEntries(state: State, records: RingRecord[]): string[] {
 export function createEngine(context: Context) {
   const { services, store, time, work, i18n } = context;
   const { scheduler, clock, notifications } = services;
-  const fired: RingEntry[] = [];
-  const witnessed: Moment["records"] = [];
-  /** The alarms and countdowns that this process has read. If one of these is absent, it was deleted. */
-  const seen = new Set<string>();
-  /** Until the OS has answered: the smallest cap, and an app that makes the sound itself. */
-  let traits: SchedulerTraits = {
-    cap: 50,
-    rungBy: services.device.os === "android" ? "app" : "notification",
-  };
-  let shownAt: number | null = null;
+  let unstored = false;
+  let voicedIds: string[] = [];
   let cancelTimer: (() => void) | undefined;
 
   const step = work.serial("ringing.step", takeStep);
+  const lookout = createLookout(context);
   const arming = createArming(context, step);
   const sounder = createSounder(context);
   const wordingFor = (state: State) =>
     createWording(state, i18n.t, services.files);
-
-  /** No failed call may keep a ring from sounding. */
-  const ask = <Answer>(call: () => Promise<Answer>, otherwise: Answer) =>
-    call()
-      .catch(call)
-      .catch((error) => {
-        services.crashReports.record(error, "ringing.read");
-        return otherwise;
-      });
-
-  function momentNow(records: RingRecord[], listed: RingEntry[]): Moment {
-    const blind = store.get().live.storage === "unread";
-    if (!blind) time.observe();
-    const state = store.get();
-    const unsure =
-      state.live.storage !== "whole" ||
-      state.notices.some(({ type }) => type === "dataSetAside");
-    if (unsure)
-      for (const id of Object.keys({
-        ...alarmsOf(state),
-        ...countdownsOf(state),
-      }))
-        seen.add(id);
-    shownAt = state.live.foreground ? (shownAt ?? clock.monotonic()) : null;
-    return {
-      now: time.wall(),
-      rungBy: traits.rungBy,
-      onScreenMs: shownAt === null ? null : clock.monotonic() - shownAt,
-      fired: fired.splice(0),
-      records: [...records, ...witnessed.splice(0)],
-      listed,
-      blind,
-      isUnread: (id) => unsure && !seen.has(id),
-    };
-  }
 
   /** Has the sound, the live feed and the outbox follow the ledger. It waits for nothing. */
   function follow(dealtWith: string[] = []) {
     const state = store.get();
     const { foreground } = state.live;
     const ringing = ringingNow(state);
-    const voiced = appMakesSound(traits.rungBy, foreground)
+    const voiced = appMakesSound(lookout.rungBy(), foreground)
       ? ringing
       : ringing.filter(
           (ring) => foreground && arming.isRefused(entryIdOf(ring)),
         );
-    sounder(
-      voiced.length > 0 ? voiced.map(wordingFor(state).alert) : [],
-      dealtWith,
-    );
+    // A ring can begin without its "fired" event, and the backstop must not double it.
+    const begun = voiced.map(entryIdOf).filter((id) => !voicedIds.includes(id));
+    voicedIds = voiced.map(entryIdOf);
+    sounder(voiced.map(wordingFor(state).alert), [...dealtWith, ...begun]);
     const listening = ringing.some(({ groupId }) => groupId !== null);
     store.apply(({ live }) => Object.assign(live, { listening }));
     tellGroups(context);
   }
 
-  async function takeStep() {
-    // Records come first: a ring that was stopped with the app closed must not sound again.
-    const [records, latestTraits] = await Promise.all([
-      ask(() => scheduler.records(), []),
-      ask(() => scheduler.traits(), traits),
-    ]);
-    traits = latestTraits;
-    const listed =
-      traits.rungBy === "app" ? [] : await ask(() => scheduler.list(), []);
-
-    const moment = momentNow(
-      records,
-      listed.filter((entry) => entry.kind === "ring"),
+  /** The OS keeps its records, and is given receipts, until storage has the ledger. */
+  async function confirmStored(records: RingRecord[]) {
+    const failed = await store.flush().then(
+      () => false,
+      () => true,
     );
+    if (failed !== unstored) step();
+    unstored = failed;
+    if (!failed && records.length > 0)
+      await scheduler.forgetRecords(records.map(({ id }) => id));
+  }
+
+  async function takeStep() {
+    const { traits, records, listed } = await lookout.readOs();
+    const moment = lookout.momentNow(records, listed);
+    unstored ||= listed.some(isReceipt);
     const missedBefore = missedNotices(store.get());
     store.apply(advance(moment));
     follow([
@@ -157,6 +115,7 @@ export function createEngine(context: Context) {
       now: moment.now,
       traits,
       wording,
+      unstored,
       isUnread: moment.isUnread,
     });
     cancelTimer?.();
@@ -171,19 +130,14 @@ export function createEngine(context: Context) {
           notifications.show(wording.missed(notice)),
           "ringing.missed",
         );
-    if (records.length > 0) {
-      const forget = () => scheduler.forgetRecords(records.map(({ id }) => id));
-      work.track(store.flush().then(forget), "ringing.records");
-    }
+    work.track(confirmStored(records), "ringing.store");
   }
 
   return {
     step,
     follow,
     rewriteAll: arming.distrust,
-    noteFired: (entry: RingEntry) => fired.push(entry),
-    /** A button was pressed on this entry, so it has sounded. */
-    noteShown: ({ payload, at }: RingEntry) =>
-      witnessed.push({ payload, at, outcome: "sounded" }),
+    noteFired: lookout.noteFired,
+    noteShown: lookout.noteShown,
   };
 }

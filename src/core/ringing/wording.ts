@@ -8,6 +8,7 @@ import type { State } from "../../models/State";
 import type { Files } from "../platform/files";
 import type { LocalNotification } from "../platform/notifications";
 import type { Alert } from "../platform/scheduler";
+import { memoise } from "../storage/selector";
 import { createFormat, uses24h } from "../time/format";
 import { localTime } from "../time/zones";
 import { idFor } from "./ids";
@@ -28,12 +29,23 @@ export function upcomingId(occurrenceId: string, dueAt: number): string {
 const line = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join(" · ");
 
+/** Every plan words the same few phrases again, and i18next is slow without a JIT. */
+const remembering = memoise((t: TFunction, _locale: string) => {
+  const phrases = new Map<string, unknown>();
+  return ((...args: Parameters<TFunction>) => {
+    const key = JSON.stringify(args);
+    if (!phrases.has(key)) phrases.set(key, t(...args));
+    return phrases.get(key);
+  }) as TFunction;
+});
+
 /** All that the OS shows of rings, in the user's language. */
 export function createWording(
   state: State,
-  t: TFunction,
+  translate: TFunction,
   files: Pick<Files, "soundPath">,
 ) {
+  const t = remembering(translate, state.live.locale);
   const format = createFormat(t, uses24h(state));
   const titles = t("rings.actions", { returnObjects: true });
   const timeAt = (at: number) => format.time(localTime(at, state.live.zone));

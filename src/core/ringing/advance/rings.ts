@@ -11,6 +11,7 @@ import {
   type OccurrenceEvent,
   reduce,
 } from "../occurrence";
+import { hasReceipt } from "../receipts";
 import {
   appMakesSound,
   isPermitted,
@@ -32,6 +33,13 @@ function withSource(turn: Turn, ring: Occurrence): Occurrence {
   const alarm = alarmsOf(state)[ring.sourceId];
   const countdown = countdownsOf(state)[ring.sourceId];
 
+  if (hasReceipt(turn.listed, ring))
+    return reduce(ring, {
+      type: "answer",
+      outcome: "dismissed",
+      onlyMe: true,
+      at: Math.min(at, ring.at),
+    });
   if (countdown) {
     const ends = endsOf(state, countdown);
     // A pause that is heard of only now leaves this phone its one ring.
@@ -99,7 +107,12 @@ function wasSoundedByOs(
     return false;
   // AlarmKit lists an entry while it rings; a notification leaves the list when it is delivered.
   return rungBy === "system"
-    ? listed.some(({ alert, at }) => alert.target === ring.id && at <= now)
+    ? listed.some(
+        (entry) =>
+          entry.kind === "ring" &&
+          entry.alert.target === ring.id &&
+          entry.at <= now,
+      )
     : isPermitted(state.live.permissions, rungBy) &&
         !listed.some(({ id, at }) => id === entryIdOf(ring) && at > now);
 }

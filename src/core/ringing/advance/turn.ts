@@ -4,6 +4,7 @@ import type { State } from "../../../models/State";
 import type {
   RingEntry,
   RingRecord,
+  ScheduleEntry,
   SchedulerTraits,
 } from "../../platform/scheduler";
 
@@ -16,8 +17,8 @@ export interface Moment {
   onScreenMs: number | null;
   fired: RingEntry[];
   records: Omit<RingRecord, "id">[];
-  /** What the OS holds. Read only where the OS makes the sound. */
-  listed: RingEntry[];
+  /** What the OS holds. Where the app makes the sound, it is read only at launch. */
+  listed: ScheduleEntry[];
   /** Storage could not be read, so the state says nothing. */
   blind: boolean;
   /** Whether an alarm or countdown may be absent only because it could not be read. */
