@@ -143,3 +143,9 @@ test("the OpenAPI document describes every route of the contract", async () => {
     [[{ token: [] }], []],
   );
 });
+
+test("the time is the given clock's, and no cache may keep it", async () => {
+  const reply = await fetch(`${server.url}/time`);
+  assert.deepEqual(await reply.json(), { now: server.time });
+  assert.equal(reply.headers.get("cache-control"), "no-store");
+});

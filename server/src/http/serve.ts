@@ -89,6 +89,7 @@ export function serveRoutes(
         const schema: (typeof routes)[Name]["input"] = routes[name].input;
         const input = parseRequest(schema, fieldsOf(request));
         reply.type("application/json; charset=utf-8");
+        if (request.method === "GET") reply.header("cache-control", "no-store");
         return handlers[name](input, callOf(context, name, request));
       },
     });
