@@ -1,0 +1,9 @@
+import { Screen } from "../../../components/Screen";
+
+export function LicencesScreen() {
+  return (
+    <Screen title="Licences" testID="unbuilt">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from "../../../components/Screen";
+
+export function PrivacyScreen() {
+  return (
+    <Screen title="Privacy" testID="unbuilt">
+      {null}
+    </Screen>
+  );
+}

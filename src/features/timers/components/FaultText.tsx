@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+
+import { useColors } from "../../../theme/theme";
+import type { LengthFault } from "../services/timerForm";
+
+export function FaultText({ fault }: { fault: LengthFault }) {
+  const { t } = useTranslation();
+  return (
+    <Text
+      role="alert"
+      aria-live="polite"
+      variant="bodyMedium"
+      style={[styles.text, { color: useColors().error }]}
+    >
+      {t(`timers.faults.${fault}`)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { textAlign: "center" },
+});

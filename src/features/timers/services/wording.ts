@@ -1,0 +1,37 @@
+import type { TimerFields } from "@social-clock/contract";
+import type { TFunction } from "i18next";
+
+import type { Phase } from "../../../core/ringing/phases";
+import type { Format } from "../../../core/time/format";
+import type { PersonalCountdown } from "../../../models/Countdown";
+
+type Timer = TimerFields & Pick<PersonalCountdown, "began">;
+
+/** Its label or, without one, "5 min timer". */
+export function timerTitle(t: TFunction, format: Format, timer: Timer): string {
+  if (timer.label) return timer.label;
+  if (timer.rounds) return t("timers.rounds.title");
+  return t("timers.untitled", {
+    length: format.duration((timer.began ?? timer).durationSec),
+  });
+}
+
+/** "5 min", or "4 × 25 min, 5 min breaks". */
+export function lengthText(
+  t: TFunction,
+  format: Format,
+  { rounds, durationSec }: Timer,
+): string {
+  return rounds
+    ? t("timers.rounds.summary", {
+        rounds: rounds.count,
+        work: format.duration(rounds.workSec),
+        rest: format.duration(rounds.breakSec),
+      })
+    : format.duration(durationSec);
+}
+
+/** "Round 2 of 4", or "Break after round 2 of 4". */
+export function roundText(t: TFunction, { kind, round, count }: Phase): string {
+  return t(`timers.rounds.now.${kind}`, { round, total: count });
+}

@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Dialog } from "../../../components/Dialog";
+import { Row } from "../../../components/Row";
+import { useCore } from "../../../hooks/useCore";
+import { useAttempt } from "../../../hooks/useFeedback";
+import type { City } from "../services/cities";
+import { requireKnownZone } from "../services/worldClocks";
+import { zoneLabel } from "../services/zoneLabel";
+import { CityFinder } from "./CityFinder";
+
+interface ZoneRowProps {
+  value: string;
+  onChange(zone: string): void;
+  disabled?: boolean;
+}
+
+export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
+  const { t } = useTranslation();
+  const core = useCore();
+  const attempt = useAttempt();
+  const [open, setOpen] = useState(false);
+
+  const pick = ({ zone }: City) =>
+    attempt(() => {
+      setOpen(false);
+      requireKnownZone(core, zone);
+      onChange(zone);
+    });
+
+  return (
+    <>
+      <Row
+        title={t("worldClock.zone")}
+        description={zoneLabel(value)}
+        icon="map-marker-outline"
+        onPress={() => setOpen(true)}
+        disabled={disabled}
+        testID="zone-row"
+      />
+      {open && (
+        <Dialog
+          title={t("worldClock.zone")}
+          holds="list"
+          onClose={() => setOpen(false)}
+          testID="zone-dialog"
+        >
+          <View style={styles.finder}>
+            <CityFinder onPick={pick} />
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  finder: { height: 480, flexShrink: 1 },
+});

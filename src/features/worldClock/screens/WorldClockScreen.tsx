@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { AddButton } from "../../../components/AddButton";
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { useSelector } from "../../../hooks/useSelector";
+import { floatingClearance, spacing } from "../../../theme/spacing";
+import { CityCard } from "../components/CityCard";
+import { HomeTime } from "../components/HomeTime";
+
+export function WorldClockScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clocks = useSelector((state) => state.worldClocks);
+  const [editing, setEditing] = useState(false);
+  const some = clocks.length > 0;
+
+  function add() {
+    setEditing(false);
+    navigation.navigate("CitySearch");
+  }
+
+  return (
+    <Screen
+      title={t("common.tabs.WorldClock")}
+      scroll={false}
+      testID="world-clock"
+      actions={
+        some && (
+          <IconButton
+            icon={editing ? "check" : "pencil-outline"}
+            label={t(editing ? "common.done" : "worldClock.edit")}
+            onPress={() => setEditing(!editing)}
+            testID="cities-edit"
+          />
+        )
+      }
+    >
+      <FlatList
+        data={clocks}
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>
+            <CityCard
+              clock={item}
+              editing={editing}
+              first={index === 0}
+              last={index === clocks.length - 1}
+            />
+          </View>
+        )}
+        windowSize={7}
+        contentContainerStyle={[styles.list, some && styles.belowButton]}
+        ListHeaderComponent={HomeTime}
+        ListEmptyComponent={
+          <EmptyState
+            icon="earth"
+            title={t("worldClock.empty.title")}
+            body={t("worldClock.empty.body")}
+          >
+            <Button
+              kind="main"
+              icon="plus"
+              label={t("worldClock.add")}
+              onPress={add}
+              testID="city-add"
+            />
+          </EmptyState>
+        }
+      />
+      {some && !editing && (
+        <AddButton
+          label={t("worldClock.add")}
+          onPress={add}
+          testID="city-add"
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: spacing.base },
+  belowButton: { paddingBottom: floatingClearance },
+  item: { paddingBottom: spacing.sm },
+});
