@@ -42,23 +42,33 @@ function route<Input extends v.GenericSchema, Output extends v.GenericSchema>(
 const Nothing = v.object({});
 const InGroup = v.object({ groupId: Id });
 const Invitation = v.pipe(v.string(), v.maxLength(1000));
-const QueryCounter = v.pipe(
+/** A query string carries numbers as digits. */
+const QueryNumber = v.pipe(
   v.union([v.number(), v.pipe(v.string(), v.digits())]),
   v.transform(Number),
-  Counter,
 );
+const QueryCounter = v.pipe(QueryNumber, Counter);
 const Deletion = v.object({
   groupId: Id,
   id: Id,
   expectedVersion: QueryCounter,
+  expectedUpdatedAt: v.optional(v.pipe(QueryNumber, Instant)),
+  expectedUpdatedBy: v.optional(Id),
 });
 
 /** `expectedVersion` is 0 for something new. */
 const versioned = { groupId: Id, id: Id, expectedVersion: Counter };
 
+/** The row to save, and its `Precondition`. */
+const editTarget = {
+  ...versioned,
+  expectedUpdatedAt: v.optional(Instant),
+  expectedUpdatedBy: v.optional(Id),
+};
+
 const AlarmEdit = v.pipe(
   v.object({
-    ...versioned,
+    ...editTarget,
     ...AlarmFields.entries,
     groupZone: v.optional(v.nullable(KnownZone), null),
   }),
@@ -85,7 +95,7 @@ const spansItsRounds = ({ rounds, durationSec }: TimerFields) =>
 const roundsMessage = "must be the length of all the rounds";
 
 const PresetEdit = v.pipe(
-  v.object({ ...versioned, ...TimerFields.entries }),
+  v.object({ ...editTarget, ...TimerFields.entries }),
   v.forward(
     v.check((timer) => spansItsRounds(timer), roundsMessage),
     ["durationSec"],

@@ -31,6 +31,13 @@ export const OutboxEntry = v.object({
   heldUntil: v.optional(v.number()),
   /** It was made on top of the queued edit before it, and falls if that one is refused. */
   follows: v.optional(v.boolean()),
+  /** Sent with the input, to identify the base row where `expectedVersion` is ambiguous. */
+  precondition: v.optional(
+    v.union([
+      v.object({ expectedUpdatedAt: v.number() }),
+      v.object({ expectedUpdatedBy: v.string() }),
+    ]),
+  ),
   /** The server has taken it. It stays laid over the groups until a sync brings its result. */
   acknowledged: v.optional(v.boolean()),
 });

@@ -37,6 +37,32 @@ export function editing(world) {
       assert.deepEqual((await owner.snapshot()).rows[collection], [edited]);
     });
 
+    test(`${collection}: a write based on a different row with the same version is refused`, async () => {
+      const { owner, member } = await world.group();
+      const { id, updatedAt } = await owner[put]();
+      for (const mismatch of [
+        { expectedUpdatedAt: updatedAt - 1 },
+        { expectedUpdatedBy: member.id },
+      ]) {
+        const input = { id, expectedVersion: 1, ...mismatch };
+        await refused(member[put](input), "stale_version");
+        await refused(member.ask(remove, input), "stale_version");
+      }
+    });
+
+    test(`${collection}: a write whose full precondition matches is accepted`, async () => {
+      const { owner, member } = await world.group();
+      const getPrecondition = (row) => ({
+        id: row.id,
+        expectedVersion: row.version,
+        expectedUpdatedAt: row.updatedAt,
+        expectedUpdatedBy: row.updatedBy,
+      });
+      const edited = await member[put](getPrecondition(await owner[put]()));
+      await owner.ask(remove, getPrecondition(edited));
+      assert.equal((await owner.snapshot()).rows[collection]?.length ?? 0, 0);
+    });
+
     test(`${collection}: a deletion can be repeated, and undone from version 0`, async () => {
       const { owner, member } = await world.group();
       const { id } = await owner[put]();

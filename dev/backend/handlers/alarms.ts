@@ -7,39 +7,41 @@ import {
   Refusal,
   reportId,
   responseOf,
+  splitPrecondition,
   supersedes,
 } from "@social-clock/contract";
 import isEqual from "fast-deep-equal";
 
 import { asEditor, asMember, found, type Handlers } from "../context";
 import { revise } from "../revisions";
-import { checkNew, checkVersion, stamp } from "./editing";
+import { checkNew, checkPrecondition, stamp } from "./editing";
 
 export const alarmHandlers = {
-  putAlarm(context, { expectedVersion, ...fields }) {
+  putAlarm(context, input) {
+    const { precondition, fields } = splitPrecondition(input);
     const { stored } = asEditor(context, fields.groupId);
-    const held = stored.alarms[fields.id];
-    checkVersion(held, expectedVersion);
-    if (!held) checkNew(context, stored, "alarms", fields.id);
+    const current = stored.alarms[fields.id];
+    checkPrecondition(current, precondition);
+    if (!current) checkNew(context, stored, "alarms", fields.id);
     const change = revise(context, stored);
     const alarm = change.put("alarms", {
       ...fields,
-      ...stamp(context, held),
+      ...stamp(context, current),
       memberIds:
         fields.memberIds &&
         [...new Set(fields.memberIds)].filter((id) => id in stored.members),
       revision: stored.revision,
     });
-    const type = held ? "alarm_edited" : "alarm_created";
-    change.announce(type, alarm.id, alarmDetail(alarm, held));
+    const type = current ? "alarm_edited" : "alarm_created";
+    change.announce(type, alarm.id, alarmDetail(alarm, current));
     return alarm;
   },
 
-  deleteAlarm(context, { groupId, id, expectedVersion }) {
+  deleteAlarm(context, { groupId, id, ...precondition }) {
     const { stored } = asEditor(context, groupId);
     const alarm = stored.alarms[id];
     if (!alarm) return {};
-    checkVersion(alarm, expectedVersion);
+    checkPrecondition(alarm, precondition);
     const change = revise(context, stored);
     change.remove("alarms", (row) => row.id === id);
     change.announce("alarm_deleted", id, alarmDetail(alarm));

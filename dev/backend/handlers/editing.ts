@@ -1,4 +1,11 @@
-import { limits, Refusal } from "@social-clock/contract";
+import {
+  type Alarm,
+  limits,
+  matchesPrecondition,
+  type Precondition,
+  Refusal,
+  type TimerPreset,
+} from "@social-clock/contract";
 
 import type { Context } from "../context";
 import type { StoredGroup } from "../data";
@@ -31,14 +38,15 @@ export function staleVersion(): Refusal {
   return new Refusal("stale_version", "Someone else changed this first");
 }
 
-export function checkVersion(
-  held: { version: number } | undefined,
-  expectedVersion: number,
+export function checkPrecondition(
+  current: Alarm | TimerPreset | undefined,
+  precondition: Precondition,
 ): void {
-  if (!held && expectedVersion > 0) {
+  if (!current && precondition.expectedVersion > 0) {
     throw new Refusal("not_found", "This has been deleted");
   }
-  if (held && held.version !== expectedVersion) throw staleVersion();
+  if (current && !matchesPrecondition(current, precondition))
+    throw staleVersion();
 }
 
 /** The fields that the backend sets on an alarm or saved timer. */

@@ -3,6 +3,7 @@ import {
   isLive,
   mayEdit,
   mayManage,
+  splitPrecondition,
   startCountdown,
   TimerFields,
 } from "@social-clock/contract";
@@ -10,25 +11,26 @@ import * as v from "valibot";
 
 import { allowIf, asEditor, asMember, found, type Handlers } from "../context";
 import { revise } from "../revisions";
-import { checkNew, checkVersion, staleVersion, stamp } from "./editing";
+import { checkNew, checkPrecondition, staleVersion, stamp } from "./editing";
 
 export const timerHandlers = {
-  putPreset(context, { expectedVersion, ...fields }) {
+  putPreset(context, input) {
+    const { precondition, fields } = splitPrecondition(input);
     const { stored } = asEditor(context, fields.groupId);
-    const held = stored.presets[fields.id];
-    checkVersion(held, expectedVersion);
-    if (!held) checkNew(context, stored, "presets", fields.id);
+    const current = stored.presets[fields.id];
+    checkPrecondition(current, precondition);
+    if (!current) checkNew(context, stored, "presets", fields.id);
     return revise(context, stored).put("presets", {
       ...fields,
-      ...stamp(context, held),
+      ...stamp(context, current),
     });
   },
 
-  deletePreset(context, { groupId, id, expectedVersion }) {
+  deletePreset(context, { groupId, id, ...precondition }) {
     const { stored } = asEditor(context, groupId);
     const preset = stored.presets[id];
     if (!preset) return {};
-    checkVersion(preset, expectedVersion);
+    checkPrecondition(preset, precondition);
     revise(context, stored).remove("presets", (row) => row.id === id);
     return {};
   },
@@ -40,10 +42,10 @@ export const timerHandlers = {
     const live = Object.values(stored.countdowns).filter((countdown) =>
       isLive(countdown, now),
     );
-    const held =
+    const current =
       stored.countdowns[id] ??
       live.find((countdown) => presetId && countdown.presetId === presetId);
-    if (held) return held;
+    if (current) return current;
     const timer = mayEdit(member.role, stored.group.editPolicy)
       ? fields
       : stored.presets[presetId ?? ""];
@@ -67,18 +69,23 @@ export const timerHandlers = {
 
   changeCountdown(context, { groupId, id, expectedVersion, action, at }) {
     const { stored, member } = asMember(context, groupId);
-    const held = found(stored.countdowns[id], "countdown");
+    const current = found(stored.countdowns[id], "countdown");
     allowIf(
-      mayManage(member, stored.group.editPolicy, held.startedBy),
+      mayManage(member, stored.group.editPolicy, current.startedBy),
       "Only its starter and editors can change this countdown",
     );
-    if (action !== "cancel") checkVersion(held, expectedVersion);
-    else if (held.state === "cancelled") return held;
-    const changed = changeCountdown(held, action, Math.min(at, context.now()));
+    if (action !== "cancel" && current.version !== expectedVersion)
+      throw staleVersion();
+    if (action === "cancel" && current.state === "cancelled") return current;
+    const changed = changeCountdown(
+      current,
+      action,
+      Math.min(at, context.now()),
+    );
     if (!changed) throw staleVersion();
     const change = revise(context, stored);
     if (action === "cancel") {
-      change.announce("countdown_cancelled", id, { label: held.label });
+      change.announce("countdown_cancelled", id, { label: current.label });
     }
     return change.put("countdowns", changed);
   },

@@ -3,11 +3,12 @@ import {
   alarmDetail,
   choiceId,
   Refusal,
+  splitPrecondition,
 } from "@social-clock/contract";
 
 import type { GroupEdit } from "../groups/groupEdit.ts";
 import { openGroup } from "../groups/openGroup.ts";
-import { nextVersion, openVersion } from "../groups/versioned.ts";
+import { openVersion, prepareNextVersion } from "../groups/versioned.ts";
 import { type Handlers, writing } from "../http/handler.ts";
 
 export async function requireAlarm(
@@ -29,32 +30,31 @@ async function presentMembers(
 }
 
 export const alarmHandlers = {
-  putAlarm: writing(
-    async ({ groupId, id, expectedVersion, ...fields }, write) => {
-      const target = { groupId, id, expectedVersion };
-      const { edit, held, stamp } = await nextVersion(write, "alarms", target);
-      const alarm = edit.put("alarms", {
-        ...fields,
-        ...stamp,
-        memberIds:
-          fields.memberIds && (await presentMembers(edit, fields.memberIds)),
-        revision: edit.revision,
-      });
-      edit.log(
-        held ? "alarm_edited" : "alarm_created",
-        id,
-        alarmDetail(alarm, held),
-      );
-      return alarm;
-    },
-  ),
+  putAlarm: writing(async (input, write) => {
+    const { fields } = splitPrecondition(input);
+    const { edit, current, metadata } = await prepareNextVersion(
+      write,
+      "alarms",
+      input,
+    );
+    const alarm = edit.put("alarms", {
+      ...fields,
+      ...metadata,
+      memberIds:
+        fields.memberIds && (await presentMembers(edit, fields.memberIds)),
+      revision: edit.revision,
+    });
+    const eventType = current ? "alarm_edited" : "alarm_created";
+    edit.log(eventType, alarm.id, alarmDetail(alarm, current));
+    return alarm;
+  }),
 
-  // Its choices stay until its tombstone is pruned, so that an undo wakes nobody who opted out.
+  // Its choices stay until its tombstone is pruned, so that an undo keeps each member's opt-out.
   deleteAlarm: writing(async (target, write) => {
-    const { edit, held } = await openVersion(write, "alarms", target);
-    if (held) {
-      edit.remove("alarms", held.id);
-      edit.log("alarm_deleted", held.id, alarmDetail(held));
+    const { edit, current } = await openVersion(write, "alarms", target);
+    if (current) {
+      edit.remove("alarms", current.id);
+      edit.log("alarm_deleted", current.id, alarmDetail(current));
     }
     return {};
   }),

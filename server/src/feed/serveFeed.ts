@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers";
+
 import { feed } from "@social-clock/contract";
 import type { FastifyInstance } from "fastify";
 import { type RawData, type WebSocket, WebSocketServer } from "ws";
