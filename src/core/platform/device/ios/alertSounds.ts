@@ -1,0 +1,53 @@
+import * as fs from "@dr.pogodin/react-native-fs";
+
+import {
+  type BuiltinSound,
+  defaultSound,
+  type SoundSource,
+} from "../../../../models/Sound";
+import NativeSoundConverter from "../../native/NativeIosSoundConverter";
+import { createFiles } from "../files";
+
+/** AlarmKit and notifications load a sound only from the app bundle or this directory. */
+const outputDirectory = `${fs.LibraryDirectoryPath}/Sounds`;
+
+/** iOS replaces a sound of 30 s or more with its default tone. */
+const maxSeconds = 29.5;
+
+export function getBuiltinFileName(sound: BuiltinSound): string {
+  return `${sound}.wav`;
+}
+
+function getConvertedFileName(inputPath: string): string {
+  return `${inputPath.slice(inputPath.lastIndexOf("/") + 1)}.caf`;
+}
+
+/** Creates the copy of `inputPath` that the system plays, unless it exists. */
+export async function convertAlertSound(inputPath: string): Promise<void> {
+  const outputPath = `${outputDirectory}/${getConvertedFileName(inputPath)}`;
+  if (await fs.exists(outputPath)) return;
+  await fs.mkdir(outputDirectory);
+  await NativeSoundConverter.convertSound(inputPath, outputPath, maxSeconds);
+}
+
+/** Returns the file name for AlarmKit or a notification: the default sound's if `source` has no converted copy. */
+export async function getAlertSoundName(source: SoundSource): Promise<string> {
+  if ("builtin" in source) return getBuiltinFileName(source.builtin);
+  const fileName = getConvertedFileName(source.path);
+  return (await fs.exists(`${outputDirectory}/${fileName}`))
+    ? fileName
+    : getBuiltinFileName(defaultSound);
+}
+
+/** Deletes each converted copy whose original no longer exists. */
+export async function deleteOrphanedAlertSounds(): Promise<void> {
+  if (!(await fs.exists(outputDirectory))) return;
+  // Copies are listed before originals, so a sound that is added in between is not deleted.
+  const fileNames = await fs.readdir(outputDirectory);
+  const originals = await createFiles().listSounds();
+  const expectedFileNames = originals.map(getConvertedFileName);
+  for (const fileName of fileNames) {
+    if (!expectedFileNames.includes(fileName))
+      await fs.unlink(`${outputDirectory}/${fileName}`);
+  }
+}
