@@ -1,14 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 
-import { WebSocket } from "ws";
-
-import { createHttpBackend } from "../../clients/httpBackend";
-import { createSocketPush } from "../../clients/socketPush";
 import { createWorld } from "../../dev/phone/world";
 import { createScratchDatabase } from "../../dev/server/database";
 import { startDevServer } from "../../dev/server/startDevServer";
+import { waitUntil } from "../../server/test/support/server.ts";
 import {
   addAlarm,
   alarmOn,
@@ -18,6 +14,7 @@ import {
   setOffline,
   stateOf,
 } from "../core/sync/scene";
+import { createConnector } from "./support/phones";
 
 test("phones stay in step through the real clients and server", async (t) => {
   const { time, openPhone } = createWorld();
@@ -33,21 +30,11 @@ test("phones stay in step through the real clients and server", async (t) => {
     await database.drop();
   });
 
-  function connect({ keystore, files }) {
-    const backend = createHttpBackend(server.url, files);
-    return {
-      backend: {
-        ...backend,
-        call: (...args) => time.hold(backend.call(...args)),
-      },
-      push: createSocketPush(server.url, keystore, { WebSocket }),
-    };
-  }
+  const connect = createConnector(server.url, time);
 
-  /** Virtual time stands still, so only the socket can bring what is awaited. */
-  async function until(happened) {
-    for (let tries = 0; tries < 1000 && !happened(); tries++) await sleep(20);
-    assert.ok(happened());
+  /** Virtual time is paused, so only a socket message can make `condition` true. */
+  async function waitForPush(condition) {
+    await waitUntil(condition, 20_000);
     await time.settle();
   }
 
@@ -61,7 +48,7 @@ test("phones stay in step through the real clients and server", async (t) => {
   await ben.core.sync.call("joinGroup", { code: group.inviteCode });
   await tablet.core.sync.adoptProfile(exportOf(ben), () => undefined);
   const id = await addAlarm(anna, group.id, { responseMode: "together" });
-  await until(() => phones.every((phone) => alarmOn(phone, id)));
+  await waitForPush(() => phones.every((phone) => alarmOn(phone, id)));
 
   await t.test(
     "a stale edit is refused with the time that stands",
@@ -79,7 +66,7 @@ test("phones stay in step through the real clients and server", async (t) => {
       Object.values(stateOf(anna).groups[group.id].reports).filter(
         ({ armedThrough }) => armedThrough === alarmOn(anna, id).revision,
       );
-    await until(() => armed().length === 3);
+    await waitForPush(() => armed().length === 3);
   });
 
   await t.test("one answer stops every ring", async () => {
@@ -89,14 +76,16 @@ test("phones stay in step through the real clients and server", async (t) => {
       [1, 1, 1],
     );
     anna.press("up");
-    await until(() => phones.every((phone) => phone.sounding().length === 0));
+    await waitForPush(() =>
+      phones.every((phone) => phone.sounding().length === 0),
+    );
   });
 
   await t.test(
     "my other device learns that the profile was deleted",
     async () => {
       await ben.core.sync.deleteProfile();
-      await until(() => noticesOn(tablet, "profileDeleted").length === 1);
+      await waitForPush(() => noticesOn(tablet, "profileDeleted").length === 1);
       assert.deepEqual(noticesOn(ben, "profileDeleted"), []);
     },
   );

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { client, groupOf, signUp, times } from "./support/api.ts";
 import { alarmIn, answerTo, editOf } from "./support/inputs.ts";
 import { connect, listenAs } from "./support/phone.ts";
-import { eventually, withServer } from "./support/server.ts";
+import { waitUntil, withServer } from "./support/server.ts";
 
 const server = withServer();
 
@@ -28,7 +28,7 @@ test("an answer reaches a member on another instance, and a refused write reache
   );
   await mia.call("postResponse", answerTo(alarm, { action: "snoozed" }));
   const response = await mia.call("postResponse", answerTo(alarm));
-  await eventually(() => line.heard.length >= 2);
+  await waitUntil(() => line.heard.length >= 2);
   assert.deepEqual(line.heard, [
     { type: "changed", groupId, revision: alarm.revision + 1 },
     { type: "answered", groupId, revision: alarm.revision + 2, response },
@@ -56,7 +56,7 @@ test("a removed member's open socket is told to sync, and hears nothing more of 
   await mia.call("postResponse", answerTo(alarm));
   // Messages keep their order, so anything of the old group would come before this.
   await ben.call("updateProfile", { displayName: "Benny" });
-  await eventually(() => line.heard.length);
+  await waitUntil(() => line.heard.length);
   assert.deepEqual(line.heard, [{ type: "sync" }]);
 });
 
@@ -118,7 +118,7 @@ test("a socket that stops reading is dropped", async (t) => {
     to: [mia.id],
     message: { type: "sync", padding: "x".repeat(7000) },
   });
-  await eventually(async () => {
+  await waitUntil(async () => {
     await server.query(
       "select pg_notify('feed', $1 || repeat(' ', n)) from generate_series(1, 300) n",
       [notice],

@@ -4,7 +4,7 @@ import { emptyTables, feed, PushMessage } from "@social-clock/contract";
 import * as v from "valibot";
 import { WebSocket } from "ws";
 
-import { eventually } from "./server.ts";
+import { waitUntil } from "./server.ts";
 
 /** What a phone would know from syncing as `person`. */
 export function replicaOf(person) {
@@ -48,7 +48,7 @@ export async function connect(url) {
     socket,
     heard: [],
     closeCode: 0,
-    closed: () => eventually(() => line.closeCode),
+    closed: () => waitUntil(() => line.closeCode),
   };
   socket.on("message", (data) => {
     const text = String(data);
@@ -69,7 +69,7 @@ export async function connect(url) {
 export async function listenAs({ url, token }) {
   const line = await connect(url);
   const next = (type) =>
-    eventually(() =>
+    waitUntil(() =>
       line.heard
         .splice(0, line.heard.findIndex((message) => message.type === type) + 1)
         .at(-1),

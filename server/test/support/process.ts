@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
-import { eventually } from "./server.ts";
+import { waitUntil } from "./server.ts";
 
 const main = fileURLToPath(new URL("../../src/main.ts", import.meta.url));
 
@@ -33,7 +33,7 @@ export function launch(t, settings) {
 
 export async function startInstance(t, databaseUrl, settings = {}) {
   const instance = launch(t, { DATABASE_URL: databaseUrl, ...settings });
-  const url = await eventually(() => {
+  const url = await waitUntil(() => {
     if (instance.child.exitCode !== null) throw new Error(instance.log);
     return /listening at (http:[^"]+)/.exec(instance.log)?.[1];
   }, 60_000);

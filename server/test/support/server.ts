@@ -56,14 +56,14 @@ export function withServer(options = {}) {
   return server;
 }
 
-export async function eventually(check, withinMs = 10_000) {
-  const deadline = performance.now() + withinMs;
+export async function waitUntil(check, timeoutMs = 10_000) {
+  const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {
     const result = await check();
     if (result) return result;
     await sleep(10);
   }
-  throw new Error(`Not within ${withinMs} ms: ${check}`);
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${check}`);
 }
 
 /** Holds a group's lock, so that writes queue behind it in a known order. */
@@ -77,7 +77,7 @@ export async function holdGroup(t, server, groupId) {
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
   return {
     waiters: (count) =>
-      eventually(async () => (await server.query(waiting)).length === count),
+      waitUntil(async () => (await server.query(waiting)).length === count),
     release: () => holder.query("commit"),
   };
 }
