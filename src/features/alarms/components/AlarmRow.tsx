@@ -1,0 +1,133 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+
+import { SwipeToDelete } from "../../../components/SwipeToDelete";
+import { Switch } from "../../../components/Switch";
+import { titleOf } from "../../../core/ringing/texts";
+import { useCore } from "../../../hooks/useCore";
+import { useAttempt } from "../../../hooks/useFeedback";
+import { useSelector } from "../../../hooks/useSelector";
+import { radius, spacing } from "../../../theme/spacing";
+import { useColors } from "../../../theme/theme";
+import { RosterLine } from "../../roster/components/RosterLine";
+import { useAlarmToasts } from "../hooks/useAlarmToasts";
+import { useWording } from "../hooks/useWording";
+import { switchAlarm } from "../services/alarms";
+import { getAlarmStatus, getStatusMessages } from "../services/status";
+import { describeAlarm } from "../services/wording";
+import { AlarmSummary } from "./AlarmSummary";
+import { ExceptionLines } from "./ExceptionLines";
+import { SnoozeLine } from "./SnoozeLine";
+import { StatusLine } from "./StatusLine";
+
+interface AlarmRowProps {
+  alarmId: string;
+  /** Omits the group badge. */
+  inGroup?: boolean;
+}
+
+function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
+  const core = useCore();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const wording = useWording();
+  const { showNextRing, deleteWithUndo } = useAlarmToasts(wording);
+  const status = useSelector((state) =>
+    getAlarmStatus(state, alarmId, core.time.wall()),
+  );
+  if (!status) return null;
+
+  const { t, format } = wording;
+  const { alarm, groupName, next, snooze, inactiveReason, isEditable, isHeld } =
+    status;
+  // While the alarm is held, `next` is a ring of its previous schedule.
+  const description = describeAlarm(wording, alarm, isHeld ? undefined : next);
+  const messages = getStatusMessages(wording, status, description.time);
+  const time = format.time(description.time);
+  const label = titleOf({ kind: "alarm", label: alarm.label }, t);
+  const accessibleName = [
+    description.day,
+    time,
+    label,
+    description.repeat,
+    groupName,
+    description.origin,
+    ...messages.map(({ text }) => text),
+  ]
+    .filter(Boolean)
+    .join(t("alarms.comma"));
+
+  const handleDelete = () => attempt(() => deleteWithUndo(alarm));
+  const handleSwitch = (isOn: boolean) =>
+    attempt(async () => {
+      await switchAlarm(core, alarm, isOn);
+      if (isOn) showNextRing(alarmId);
+    });
+
+  return (
+    <SwipeToDelete onDelete={handleDelete} disabled={!isEditable}>
+      <View
+        style={[styles.card, { backgroundColor: colors.surface }]}
+        testID="alarm-row"
+      >
+        <Pressable
+          role="button"
+          aria-label={accessibleName}
+          accessibilityActions={
+            isEditable ? [{ name: "delete", label: t("common.delete") }] : []
+          }
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === "delete") handleDelete();
+          }}
+          onPress={() => navigation.navigate("AlarmEdit", { alarmId })}
+          style={({ pressed }) => [
+            styles.summary,
+            pressed && { backgroundColor: colors.surfaceVariant },
+          ]}
+          testID="alarm-open"
+        >
+          <AlarmSummary
+            description={description}
+            label={alarm.label}
+            groupName={inGroup ? null : groupName}
+            dimmed={isHeld || !(next ?? snooze)}
+          />
+          {messages.map((message) => (
+            <StatusLine key={message.icon} {...message} />
+          ))}
+        </Pressable>
+        <View style={styles.switch}>
+          <Switch
+            label={t(
+              alarm.groupId ? "alarms.switch.shared" : "alarms.switch.personal",
+              { time, label },
+            )}
+            checked={status.isSwitchedOn && !inactiveReason}
+            disabled={inactiveReason !== null}
+            onChange={handleSwitch}
+            testID="alarm-switch"
+          />
+        </View>
+        <SnoozeLine wording={wording} status={status} />
+        <ExceptionLines wording={wording} status={status} />
+        {alarm.groupId && <RosterLine alarmId={alarmId} />}
+      </View>
+    </SwipeToDelete>
+  );
+}
+
+/** Subscribes to its own alarm, so that a change to one alarm renders no other row. */
+export const AlarmRow = memo(AlarmRowContent);
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, overflow: "hidden" },
+  summary: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.md,
+  },
+  switch: { position: "absolute", top: spacing.base, right: spacing.sm },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { ClockTime } from "../../../components/ClockTime";
+import { QuietText } from "../../../components/QuietText";
+import { spacing } from "../../../theme/spacing";
+import { useColors } from "../../../theme/theme";
+import type { AlarmDescription } from "../services/wording";
+import { GroupBadge } from "./GroupBadge";
+import { StatusLine } from "./StatusLine";
+
+interface AlarmSummaryProps {
+  description: AlarmDescription;
+  label: string;
+  groupName: string | null;
+  dimmed?: boolean;
+}
+
+/** An alarm's time, label, days and group. */
+export function AlarmSummary({
+  description,
+  label,
+  groupName,
+  dimmed,
+}: AlarmSummaryProps) {
+  const colors = useColors();
+  const color = dimmed ? colors.onSurfaceVariant : colors.onSurface;
+  return (
+    <>
+      <View style={styles.time}>
+        {description.day && (
+          <Text variant="titleLarge" style={{ color }}>
+            {`${description.day} `}
+          </Text>
+        )}
+        <ClockTime
+          time={description.time}
+          size={44}
+          color={color}
+          weight={dimmed ? "light" : "medium"}
+          testID="alarm-time"
+        />
+      </View>
+      {label ? (
+        <Text variant="titleMedium" style={{ color }}>
+          {label}
+        </Text>
+      ) : null}
+      <View style={styles.details}>
+        <QuietText>{description.repeat}</QuietText>
+        {groupName && <GroupBadge name={groupName} />}
+      </View>
+      {description.origin && (
+        <StatusLine icon="earth" text={description.origin} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin leaves room for a switch.
+  time: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    marginRight: 60,
+    marginBottom: -spacing.xs,
+  },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -1,0 +1,124 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useNavigation } from "@react-navigation/native";
+import equal from "fast-deep-equal";
+import { useState } from "react";
+import { type Resolver, useForm } from "react-hook-form";
+
+import { ExplainedFailure } from "../../../core/failure";
+import { useCore } from "../../../hooks/useCore";
+import { useConfirm, useTask } from "../../../hooks/useFeedback";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import { useSelector } from "../../../hooks/useSelector";
+import { useSubmit } from "../../../hooks/useSubmit";
+import type { StackRoutes } from "../../../models/routes";
+import { saveAlarm } from "../services/alarms";
+import {
+  buildAlarmFields,
+  convertToDraft,
+  createDraft,
+  Draft,
+  hasEditConflict,
+} from "../services/draft";
+import { getAlarmStatus } from "../services/status";
+import { useAlarmToasts } from "./useAlarmToasts";
+import { useWording } from "./useWording";
+
+/** The props of a component that edits some fields of the form. */
+export interface DraftFieldProps {
+  draft: Draft;
+  onChange(changes: Partial<Draft>): void;
+  disabled: boolean;
+}
+
+export function useAlarmForm({
+  alarmId,
+  groupId,
+}: StackRoutes["AlarmEdit"] = {}) {
+  const core = useCore();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const wording = useWording();
+  const { t, now } = wording;
+  const { showNextRing, deleteWithUndo } = useAlarmToasts(wording);
+
+  const status = useSelector((state) =>
+    alarmId ? getAlarmStatus(state, alarmId, now) : null,
+  );
+  const alarm = status?.alarm;
+  const [openedAlarm, setOpenedAlarm] = useState(alarm);
+  const hasConflict = Boolean(
+    openedAlarm && alarm && hasEditConflict(openedAlarm, alarm),
+  );
+
+  const form = useForm<Draft>({
+    // The form holds parsed values, so the schema's optional inputs are always present.
+    resolver: valibotResolver(Draft) as Resolver<Draft>,
+    defaultValues: openedAlarm
+      ? convertToDraft(openedAlarm)
+      : createDraft(core.store.get(), groupId),
+    mode: "onChange",
+  });
+  const draft = form.watch();
+  const preview = useSelector((state) =>
+    buildAlarmFields(state, draft, alarm, now),
+  );
+  const releaseLeaveGuard = useLeaveGuard(
+    !equal(draft, form.formState.defaultValues),
+  );
+
+  function closeEditor() {
+    releaseLeaveGuard();
+    navigation.goBack();
+  }
+
+  function confirmLeavingGroup() {
+    return confirm({
+      title: t("alarms.edit.leaveGroup.title", { group: status?.groupName }),
+      body: t("alarms.edit.leaveGroup.body"),
+      confirm: t("alarms.edit.leaveGroup.confirm"),
+      destructive: true,
+    });
+  }
+
+  const saving = useSubmit(form, async (values) => {
+    if (hasConflict) throw new ExplainedFailure(t("alarms.failure.conflict"));
+    const isLeavingGroup = alarm?.groupId && alarm.groupId !== values.groupId;
+    if (isLeavingGroup && !(await confirmLeavingGroup())) return;
+    // `alarm`, unlike `openedAlarm`, includes the skips and pauses saved while the editor was open.
+    showNextRing(await saveAlarm(core, values, alarm));
+    closeEditor();
+  });
+  const deletion = useTask();
+  // The user's own save or deletion changes `alarm` just before the editor closes.
+  const isBusy = saving.busy || deletion.busy;
+
+  return {
+    control: form.control,
+    draft,
+    /** The fields that saving would store. */
+    preview,
+    /** Null for a new or deleted alarm. */
+    status,
+    failure: saving.failure,
+    isSaving: saving.busy,
+    isReadOnly: status?.isEditable === false,
+    isDeleted: Boolean(alarmId) && !alarm && !isBusy,
+    hasConflict: hasConflict && !isBusy,
+    submitForm: saving.submit,
+    updateDraft(changes: Partial<Draft>) {
+      for (const [name, value] of Object.entries(changes))
+        form.setValue(name as keyof Draft, value);
+      form.clearErrors("root");
+    },
+    reloadAlarm() {
+      if (!alarm) return;
+      setOpenedAlarm(alarm);
+      form.reset(convertToDraft(alarm));
+    },
+    deleteAlarm: () =>
+      deletion.run(async () => {
+        if (alarm) await deleteWithUndo(alarm);
+        closeEditor();
+      }),
+  };
+}

@@ -1,0 +1,29 @@
+import type { Alarm } from "@social-clock/contract";
+
+import { useCore } from "../../../hooks/useCore";
+import { useToast } from "../../../hooks/useFeedback";
+import { deleteAlarm } from "../services/alarms";
+import { describeNextRing, getAlarmStatus } from "../services/status";
+import type { Wording } from "../services/wording";
+
+export function useAlarmToasts(wording: Wording) {
+  const core = useCore();
+  const showToast = useToast();
+  return {
+    showNextRing(alarmId: string) {
+      const now = core.time.wall();
+      const status = getAlarmStatus(core.store.get(), alarmId, now);
+      if (status)
+        showToast({ text: describeNextRing({ ...wording, now }, status) });
+    },
+    async deleteWithUndo(alarm: Alarm) {
+      const undo = await deleteAlarm(core, alarm);
+      showToast({
+        text: wording.t(
+          alarm.groupId ? "alarms.deletedForEveryone" : "alarms.deleted",
+        ),
+        undo,
+      });
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import { limits } from "@social-clock/contract";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
+import { FailureText } from "../../../components/FailureText";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { TextField } from "../../../components/TextField";
+import type { ScreenProps } from "../../../models/routes";
+import { AlarmGone } from "../components/AlarmGone";
+import { GroupSection } from "../components/editor/GroupSection";
+import { MemberTimes } from "../components/editor/MemberTimes";
+import { MoreOptions } from "../components/editor/MoreOptions";
+import { SoundSection } from "../components/editor/SoundSection";
+import { TimeCard } from "../components/editor/TimeCard";
+import { WeekdaySelector } from "../components/editor/WeekdaySelector";
+import { useAlarmForm } from "../hooks/useAlarmForm";
+
+export function AlarmEditScreen({ route }: ScreenProps<"AlarmEdit">) {
+  const { t } = useTranslation();
+  const form = useAlarmForm(route.params);
+  const { draft, preview, status, isReadOnly } = form;
+  const fieldProps = {
+    draft,
+    onChange: form.updateDraft,
+    disabled: isReadOnly,
+  };
+  const title = t(
+    route.params?.alarmId ? "alarms.edit.title" : "alarms.edit.newTitle",
+  );
+  if (form.isDeleted) return <AlarmGone title={title} />;
+
+  return (
+    <Screen
+      title={isReadOnly ? t("alarms.edit.readOnlyTitle") : title}
+      testID="alarm-edit"
+      actions={
+        status?.isEditable && (
+          <IconButton
+            icon="delete-outline"
+            label={t("common.delete")}
+            onPress={form.deleteAlarm}
+            testID="alarm-delete"
+          />
+        )
+      }
+      footer={
+        !isReadOnly && (
+          <>
+            <FailureText>{form.failure}</FailureText>
+            <Button
+              kind="main"
+              label={t("common.save")}
+              busy={form.isSaving}
+              onPress={form.submitForm}
+              testID="alarm-save"
+            />
+          </>
+        )
+      }
+    >
+      {isReadOnly && (
+        <Callout
+          icon="lock-outline"
+          title={t("alarms.edit.readOnly.title")}
+          body={t("alarms.edit.readOnly.body")}
+          testID="alarm-read-only"
+        />
+      )}
+      {form.hasConflict && (
+        <Callout
+          tone="warning"
+          icon="account-edit-outline"
+          title={t("alarms.edit.conflict.title")}
+          body={t("alarms.edit.conflict.body")}
+          testID="alarm-conflict"
+        >
+          <Button
+            label={t("alarms.edit.conflict.action")}
+            onPress={form.reloadAlarm}
+            testID="alarm-reload"
+          />
+        </Callout>
+      )}
+      <TimeCard {...fieldProps} draft={preview} alarm={status?.alarm} />
+      {!draft.date && !draft.rotation && <WeekdaySelector {...fieldProps} />}
+      <TextField
+        control={form.control}
+        name="label"
+        label={t("alarms.edit.label")}
+        limit={limits.labelLength}
+        returnKeyType="done"
+        editable={!isReadOnly}
+        aria-disabled={isReadOnly}
+        testID="alarm-label"
+      />
+      <SoundSection {...fieldProps} />
+      <GroupSection {...fieldProps} />
+      {draft.groupId && <MemberTimes alarm={preview} groupId={draft.groupId} />}
+      <MoreOptions {...fieldProps} status={status} />
+    </Screen>
+  );
+}

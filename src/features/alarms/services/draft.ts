@@ -1,0 +1,109 @@
+import {
+  type Alarm,
+  AlarmFields,
+  editable,
+  isFor,
+} from "@social-clock/contract";
+import equal from "fast-deep-equal";
+import * as v from "valibot";
+
+import { ringsIn } from "../../../core/ringing/schedule";
+import { repeats } from "../../../core/time/ringTimes";
+import { builtinSounds, defaultSound } from "../../../models/Sound";
+import type { State } from "../../../models/State";
+import { selectMembers } from "./members";
+
+/** The values of the editor's form. Skips and pauses are saved separately. */
+export const Draft = v.object({
+  ...v.omit(AlarmFields, ["setAt", "skipDates", "pausedUntil"]).entries,
+  groupId: editable.groupId,
+});
+export type Draft = v.InferOutput<typeof Draft>;
+
+export function createDraft(
+  { settings }: Pick<State, "settings">,
+  groupId: string | null = null,
+): Draft {
+  return v.parse(Draft, {
+    groupId,
+    hour: 7,
+    minute: 0,
+    repeatDays: [],
+    label: "",
+    soundId: defaultSound,
+    vibrate: settings.defaultVibrate,
+    snoozeMin: settings.defaultSnooze,
+    enabled: true,
+  });
+}
+
+/** `enabled` is always true for a personal alarm, because saving one switches it on. */
+export function convertToDraft(alarm: Alarm): Draft {
+  return v.parse(Draft, { ...alarm, enabled: alarm.enabled || !alarm.groupId });
+}
+
+/** Sets `groupId`, and resets the fields that are valid only in the previous group. */
+export function moveDraftToGroup(draft: Draft, groupId: string | null): Draft {
+  if (groupId === draft.groupId) return draft;
+  return {
+    ...draft,
+    groupId,
+    enabled: true,
+    memberIds: null,
+    responseMode: "individual",
+    soundId: builtinSounds.find((id) => id === draft.soundId) ?? defaultSound,
+  };
+}
+
+/** True if a form field of the shared alarm differs between `opened` and `current`. */
+export function hasEditConflict(opened: Alarm, current: Alarm): boolean {
+  return (
+    opened.groupId !== null &&
+    !equal(convertToDraft(opened), convertToDraft(current))
+  );
+}
+
+/** True for an enabled one-off alarm whose ring is before `now` for every member. */
+export function isExpired(
+  state: State,
+  alarm: Draft & AlarmFields,
+  now: number,
+): boolean {
+  if (!alarm.enabled || repeats(alarm)) return false;
+  const memberZones = selectMembers(state, alarm.groupId)
+    .filter(({ id }) => isFor(alarm, id))
+    .map(({ zone }) => zone);
+  const zones = memberZones.length > 0 ? memberZones : [state.live.zone];
+  return zones.every((zone) => ringsIn(alarm, zone, now, 1).length === 0);
+}
+
+const scheduleKeys = [
+  "hour",
+  "minute",
+  "repeatDays",
+  "date",
+  "rotation",
+  "zoneMode",
+  "groupZone",
+  "enabled",
+] as const;
+
+/** The fields that result from saving `draft` over `previous`, which is undefined for a new alarm. */
+export function buildAlarmFields(
+  state: State,
+  draft: Draft,
+  previous: Alarm | undefined,
+  now: number,
+): Draft & AlarmFields {
+  const fields = { ...draft, setAt: now, skipDates: [], pausedUntil: null };
+  if (!previous) return fields;
+
+  const { setAt, skipDates, pausedUntil } = previous;
+  const isSameSchedule = scheduleKeys.every((key) =>
+    equal(draft[key], previous[key]),
+  );
+  if (isSameSchedule && !isExpired(state, previous, now))
+    return { ...fields, setAt, skipDates, pausedUntil };
+  // A previous skip or pause could suppress the only ring of a rescheduled one-off.
+  return repeats(draft) ? { ...fields, skipDates, pausedUntil } : fields;
+}
