@@ -1,15 +1,24 @@
+import type { Member } from "@social-clock/contract";
 import type { TFunction } from "i18next";
 
 import { snoozesLeft } from "../../../core/ringing/occurrence";
+import type { RecentRing } from "../../../core/ringing/selectors";
 import { phaseText } from "../../../core/ringing/texts";
 import { minuteMs } from "../../../core/time/dates";
 import type { Format } from "../../../core/time/format";
 import { localTime } from "../../../core/time/zones";
 import type { Occurrence } from "../../../models/Ledger";
+import { formatMemberName } from "./answers";
+
+interface Locale {
+  t: TFunction;
+  format: Format;
+  zone: string;
+}
 
 /** The line under a ring's title. It is empty for an alarm's first, punctual ring. */
 export function formatRingStatus(
-  { t, format, zone }: { t: TFunction; format: Format; zone: string },
+  { t, format, zone }: Locale,
   ring: Occurrence,
 ): string {
   if (ring.kind === "test") return t("ringing.testHint");
@@ -23,4 +32,23 @@ export function formatRingStatus(
   return snoozesLeft(ring) > 0
     ? `${scheduledFor} · ${t("ringing.snoozeCount", { count: ring.snoozes })}`
     : `${scheduledFor}\n${t("ringing.lastRing")}`;
+}
+
+/** "You stopped it · Snoozed 2 times". `answeredBy` is the member that `ring.by` names. */
+export function formatRingOutcome(
+  { t, format }: Locale,
+  { outcome, snoozes, lateMs }: RecentRing,
+  answeredBy: Member | null,
+): string {
+  const lateMinutes = Math.floor(lateMs / minuteMs);
+  return [
+    t(`rings.outcomes.${outcome}`, { name: formatMemberName(t, answeredBy) }),
+    lateMinutes > 0 &&
+      t("ringing.check.history.late", {
+        duration: format.duration(lateMinutes * 60),
+      }),
+    snoozes > 0 && t("ringing.snoozeCount", { count: snoozes }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }

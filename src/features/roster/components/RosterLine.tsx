@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+import { Icon, Text } from "react-native-paper";
+
+import { spacing, touchSize } from "../../../theme/spacing";
+import { useColors } from "../../../theme/theme";
+import { useRoster } from "../hooks/useRoster";
+import { isConfirmed } from "../services/entry";
+import { formatRosterSummary } from "../services/formatRoster";
+import { MemberStack } from "./MemberStack";
+
+/** The footer of a shared alarm's card. It shows who is armed or up, and opens the roster. */
+export function RosterLine({ alarmId }: { alarmId: string }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const roster = useRoster(alarmId);
+  const entries = roster?.[roster.defaultView] ?? [];
+  if (!roster || entries.length === 0) return null;
+
+  const confirmedMembers = entries
+    .filter(isConfirmed)
+    .map(({ member }) => member);
+  const summary = formatRosterSummary(t, entries, roster.defaultView);
+  const color = entries.every(isConfirmed) ? colors.good : colors.onSurface;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("roster.open", { summary })}
+      onPress={() => navigation.navigate("Roster", { alarmId })}
+      style={({ pressed }) =>
+        pressed && { backgroundColor: colors.surfaceVariant }
+      }
+      testID="roster-line"
+    >
+      <View style={[styles.line, { borderColor: colors.outlineVariant }]}>
+        <Text variant="labelLarge" style={[styles.summary, { color }]}>
+          {summary}
+        </Text>
+        <MemberStack
+          members={confirmedMembers}
+          maxCount={5}
+          size={24}
+          backgroundColor={colors.surface}
+        />
+        <Icon
+          source="chevron-right"
+          size={20}
+          color={colors.onSurfaceVariant}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: touchSize,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    marginHorizontal: spacing.base,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+  },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { MemberAvatar } from "../../../components/MemberAvatar";
+import { QuietText } from "../../../components/QuietText";
+import { spacing } from "../../../theme/spacing";
+import type { Wording } from "../../alarms/services/wording";
+import type { RosterEntry } from "../services/entry";
+import { formatEntryDetails } from "../services/formatRoster";
+import type { RosterView } from "../services/roster";
+import { StatusLabel } from "./StatusLabel";
+
+interface RosterRowProps {
+  wording: Wording;
+  entry: RosterEntry;
+  view: RosterView;
+  isOwnProfile: boolean;
+}
+
+export function RosterRow({
+  wording,
+  entry,
+  view,
+  isOwnProfile,
+}: RosterRowProps) {
+  const { t } = wording;
+  const { member, status } = entry;
+  const name = member.displayName;
+  const details = formatEntryDetails(wording, entry, view);
+  return (
+    <View accessible style={styles.row} testID="roster-member">
+      <MemberAvatar member={member} />
+      <View style={styles.text}>
+        <View style={styles.header}>
+          <Text variant="bodyLarge" style={styles.name}>
+            {isOwnProfile ? t("roster.ownName", { name }) : name}
+          </Text>
+          <StatusLabel status={status} text={t(`roster.status.${status}`)} />
+        </View>
+        {details ? <QuietText>{details}</QuietText> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: "100%" },
+});

@@ -1,0 +1,99 @@
+import {
+  type Alarm,
+  choiceId,
+  type GroupState,
+  type Member,
+  type Report,
+  type ReportFields,
+} from "@social-clock/contract";
+
+import { ringsIn } from "../../../core/ringing/schedule";
+import { dayMs } from "../../../core/time/dates";
+import {
+  createIndex,
+  getOptOutReason,
+  type RosterEntry,
+  sortByStatus,
+} from "./entry";
+
+/** State of this device that may be newer than the server's. */
+interface LocalDevice {
+  profileId: string | undefined;
+  report: ReportFields | undefined;
+  /** The alarm has a queued edit, which no other device can have received. */
+  hasQueuedEdit: boolean;
+}
+
+type Readiness = Omit<RosterEntry, "member">;
+
+/** A device with an older report may be off, lost or without the app. */
+const reportMaxAgeMs = dayMs;
+
+const indexReportsByProfile = createIndex((report: Report) => report.profileId);
+
+function getDeviceReadiness(
+  alarm: Alarm,
+  report: ReportFields,
+  hasLatestVersion: boolean,
+): Readiness {
+  if (report.blocker) return { status: "unable", reason: report.blocker };
+  if (!hasLatestVersion) return { status: "oldVersion", reason: "notReceived" };
+  if (report.held.includes(alarm.id))
+    return { status: "oldVersion", reason: "held" };
+  if (report.unarmed.includes(alarm.id))
+    return { status: "unable", reason: "unarmed" };
+  return { status: "armed" };
+}
+
+/** A member is armed if any of their devices is. Otherwise the newest of `reports` decides. */
+function getMemberReadiness(
+  alarm: Alarm,
+  reports: Report[],
+  hasQueuedEdit: boolean,
+  now: number,
+): Readiness {
+  const devices = [...reports]
+    .sort((a, b) => b.seenAt - a.seenAt)
+    .map((report): Readiness => {
+      const at = report.seenAt;
+      if (now - at >= reportMaxAgeMs) return { status: "notHeard", at };
+      const hasLatestVersion =
+        !hasQueuedEdit && report.armedThrough >= alarm.revision;
+      return { ...getDeviceReadiness(alarm, report, hasLatestVersion), at };
+    });
+  return (
+    devices.find(({ status }) => status === "armed") ??
+    devices[0] ?? { status: "notHeard" }
+  );
+}
+
+/** Each member's status before the alarm's next ring. `now` is on the server's clock. */
+export function getReadinessEntries(
+  alarm: Alarm,
+  members: Member[],
+  { choices, reports }: GroupState,
+  local: LocalDevice,
+  now: number,
+): RosterEntry[] {
+  const entries = members.flatMap((member): RosterEntry | [] => {
+    const [nextRing] = ringsIn(alarm, member.zone, now, 1);
+    if (!nextRing) return [];
+    const reason = getOptOutReason(
+      choices[choiceId(alarm.id, member.id)],
+      nextRing.date,
+    );
+    if (reason) return { member, status: "optedOut", reason };
+    if (member.id === local.profileId && local.report)
+      return {
+        member,
+        ...getDeviceReadiness(alarm, local.report, true),
+        at: now,
+      };
+    const memberReports = indexReportsByProfile(reports)[member.id] ?? [];
+    return {
+      member,
+      ...getMemberReadiness(alarm, memberReports, local.hasQueuedEdit, now),
+    };
+  });
+  return sortByStatus(entries);
+}
