@@ -7,7 +7,7 @@ import { readConfig } from "../src/config.ts";
 import { groupOf, signUp } from "./support/api.ts";
 import { alarmIn } from "./support/inputs.ts";
 import { listenAs } from "./support/phone.ts";
-import { launch, startInstance } from "./support/process.ts";
+import { spawnServer, startInstance } from "./support/process.ts";
 import { holdGroup, withServer } from "./support/server.ts";
 
 const server = withServer();
@@ -33,7 +33,7 @@ test("settings have safe defaults, and tolerate blanks and stray spaces", () => 
 });
 
 test("bad settings stop the server with one line that names each, and no password", async (t) => {
-  const instance = launch(t, {
+  const instance = spawnServer(t, {
     DATABASE_URL: "mysql://me:hunter2@127.0.0.1/db",
     PORT: "http",
     TRUST_PROXY: "true",
@@ -44,6 +44,30 @@ test("bad settings stop the server with one line that names each, and no passwor
     /^The server could not start: DATABASE_URL must .*; PORT must .*; TRUST_PROXY must .*\n$/,
   );
   assert.ok(!instance.log.includes("hunter2"));
+});
+
+test("a database that is not UTF-8 stops the server with a message that names the encoding", async (t) => {
+  const url = new URL(server.databaseUrl);
+  const databaseName = `${url.pathname.slice(1)}_latin1`;
+  url.pathname = databaseName;
+  await server.query(
+    `create database ${databaseName} encoding 'LATIN1' locale 'C' template template0`,
+  );
+  t.after(() => server.query(`drop database ${databaseName} with (force)`));
+
+  const instance = spawnServer(t, { DATABASE_URL: url.href });
+  assert.equal(await instance.exited, 1);
+  assert.match(instance.log, /encoding UTF8, not LATIN1/);
+});
+
+test("SIGTERM to npm start reaches the server, which exits cleanly", async (t) => {
+  const command = ["npm", "start", "-w", "server"];
+  const instance = await startInstance(t, server.databaseUrl, {}, command);
+  const socket = await listenAs(await signUp(instance.url));
+
+  instance.child.kill("SIGTERM");
+  assert.equal(await socket.closed(), 1012);
+  assert.equal(await instance.exited, 0);
 });
 
 test("on SIGTERM the server finishes the write under way, closes its sockets and exits", async (t) => {

@@ -4,11 +4,13 @@ import { fileURLToPath } from "node:url";
 
 import { waitUntil } from "./server.ts";
 
-const main = fileURLToPath(new URL("../../src/main.ts", import.meta.url));
+const rootDirectory = fileURLToPath(new URL("../../..", import.meta.url));
+const nodeCommand = [process.execPath, "--import", "tsx", "server/src/main.ts"];
 
-/** The production entry point, in a process of its own until the test ends. */
-export function launch(t, settings) {
-  const child = spawn(process.execPath, ["--import", "tsx", main], {
+/** Runs the production entry point in a child process until the test ends. */
+export function spawnServer(t, settings, [program, ...args] = nodeCommand) {
+  const child = spawn(program, args, {
+    cwd: rootDirectory,
     env: {
       ...process.env,
       HOST: "127.0.0.1",
@@ -31,8 +33,12 @@ export function launch(t, settings) {
   return instance;
 }
 
-export async function startInstance(t, databaseUrl, settings = {}) {
-  const instance = launch(t, { DATABASE_URL: databaseUrl, ...settings });
+export async function startInstance(t, databaseUrl, settings = {}, command?) {
+  const instance = spawnServer(
+    t,
+    { DATABASE_URL: databaseUrl, ...settings },
+    command,
+  );
   const url = await waitUntil(() => {
     if (instance.child.exitCode !== null) throw new Error(instance.log);
     return /listening at (http:[^"]+)/.exec(instance.log)?.[1];
