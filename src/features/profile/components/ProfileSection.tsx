@@ -11,10 +11,10 @@ import { TaskRow } from "../../../components/TaskRow";
 import { useCore } from "../../../hooks/useCore";
 import { useConfirm, useToast } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
-import { describeDeletion, describeImport } from "../services/consequences";
+import { describeDeletion } from "../services/consequences";
 import { exportProfile } from "../services/exportProfile";
-import { importProfile, pickProfileFile } from "../services/importProfile";
 import { renameProfile } from "../services/profile";
+import { ImportRow } from "./ImportRow";
 
 export function ProfileSection() {
   const { t } = useTranslation();
@@ -23,20 +23,6 @@ export function ProfileSection() {
   const toast = useToast();
   const profile = useSelector((state) => state.profile);
   const [renaming, setRenaming] = useState(false);
-
-  async function pickAndImport() {
-    const file = await pickProfileFile(core);
-    if (!file) return;
-    const agreed = await confirm({
-      title: t("profile.import.question", { name: file.displayName }),
-      body: describeImport(t, core.store.get(), file),
-      confirm: t("profile.import.confirm"),
-      destructive: true,
-    });
-    if (!agreed) return;
-    await importProfile(core, file);
-    toast({ text: t("profile.import.done") });
-  }
 
   async function askAndDelete() {
     // The groups that the question names must be those of this moment.
@@ -74,13 +60,7 @@ export function ProfileSection() {
         task={() => exportProfile(core)}
         testID="profile-export"
       />
-      <TaskRow
-        icon="tray-arrow-down"
-        title={t("profile.import.title")}
-        description={t("profile.import.description")}
-        task={pickAndImport}
-        testID="profile-import"
-      />
+      <ImportRow />
       <TaskRow
         danger
         icon="account-remove-outline"

@@ -1,7 +1,7 @@
 import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
 import { localTime } from "../../../core/time/zones";
-import { printProfileFile } from "./profileFile";
+import { serializeProfileFile } from "./profileFile";
 
 /** The file holds the recovery secret, so it exists only while the share sheet is open. */
 export async function exportProfile({
@@ -22,7 +22,7 @@ export async function exportProfile({
     if (!profile || !login) throw new Error("The profile has no secret");
     const path = await files.writeTemporary(
       `social-clock-profile-${localTime(time.wall(), live.zone).date}.json`,
-      printProfileFile(profile, login.recoverySecret, state),
+      serializeProfileFile(profile, login.recoverySecret, state),
     );
     await share.file(path, "application/json");
   } catch (error) {

@@ -2,44 +2,80 @@ import { limits } from "@social-clock/contract";
 
 import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
+import type { LocalFile } from "../../../core/platform/files";
 import { isRefusedAs } from "../../../core/sync/failures";
-import { parseProfileFile, type ProfileFile } from "./profileFile";
+import {
+  type ParseError,
+  parseProfileFile,
+  type ProfileFile,
+} from "./profileFile";
 
-/** Lets the user pick a file and checks all of it, changing nothing. Null if they cancelled. */
-export async function pickProfileFile({
-  services: { picker, files },
-  work,
-  i18n,
-}: Core): Promise<ProfileFile | null> {
-  const picked = await picker.pick("any").catch(() => {
-    throw new ExplainedFailure(i18n.t("common.failure.file"));
-  });
-  if (!picked) return null;
-  const file =
-    picked.sizeBytes > limits.profileFileBytes
-      ? "tooLarge"
-      : await files
-          .readText(picked.path)
-          .then(parseProfileFile, () => "encoding" as const);
-  await work.track(files.remove(picked.path), "profile.import");
-  if (typeof file === "string")
-    throw new ExplainedFailure(i18n.t(`profile.import.faults.${file}`, limits));
-  return file;
+/** A refused file. `detail` gives the user the cause and the remedy. */
+export class ProfileFileError extends ExplainedFailure {
+  readonly detail: string;
+
+  constructor(message: string, detail: string) {
+    super(message);
+    this.detail = detail;
+  }
 }
 
-/** Replaces this phone's profile and personal data: all of it, or on a failure none. */
+/** Removes `file`, the picker's copy, because it contains the recovery secret. */
+async function readProfileFile(
+  { services, work }: Core,
+  file: LocalFile,
+): Promise<ProfileFile | ParseError> {
+  try {
+    if (file.sizeBytes > limits.profileFileBytes)
+      return { errorCode: "tooLarge" };
+    return parseProfileFile(await services.files.readText(file.path));
+  } finally {
+    await work.track(services.files.remove(file.path), "profile.import");
+  }
+}
+
+/** Validates the file that the user picks, without changing state. Returns null if they cancel. */
+export async function pickProfileFile(core: Core): Promise<ProfileFile | null> {
+  const { t } = core.i18n;
+  const result = await core.services.picker
+    .pick("any")
+    .then((file) => file && readProfileFile(core, file))
+    .catch(() => {
+      throw new ExplainedFailure(t("common.failure.file"));
+    });
+  if (!result || !("errorCode" in result)) return result;
+  const { errorCode, field } = result;
+  throw new ProfileFileError(
+    t(
+      errorCode === "newer"
+        ? "profile.import.update"
+        : "profile.import.invalid",
+    ),
+    t(`profile.import.errors.${errorCode}`, { ...limits, field }),
+  );
+}
+
+/** Replaces this phone's profile and personal data with those of `file`, atomically. */
 export async function importProfile(
   { sync, time, i18n }: Core,
   file: ProfileFile,
 ): Promise<void> {
   const now = time.wall();
-  const personal = {
+  const metadata = {
     groupId: null,
     ownerProfileId: file.profileId,
     updatedBy: file.profileId,
     updatedAt: now,
     version: 1,
   };
+  const presets = file.presets.map((preset) => ({ ...preset, ...metadata }));
+  const alarms = file.alarms.map((alarm) => ({
+    ...alarm,
+    ...metadata,
+    // `setAt` fixes a one-off's date, so one that has passed since the export is not armed again.
+    setAt: Math.min(alarm.setAt, now),
+    revision: 0,
+  }));
   try {
     await sync.adoptProfile(file, (draft) => {
       const groups = Object.values(draft.groups);
@@ -48,20 +84,20 @@ export async function importProfile(
         .sort((a, b) => a.order - b.order)
         .map((clock, order) => ({ ...clock, order }));
       draft.presets = Object.fromEntries(
-        file.presets.map((preset) => [preset.id, { ...preset, ...personal }]),
+        presets.map((preset) => [preset.id, preset]),
       );
       draft.alarms = Object.fromEntries(
-        file.alarms
-          // One may have moved into a group since the export.
-          .filter(({ id }) => !groups.some(({ alarms }) => id in alarms))
-          .map((alarm) => [
-            alarm.id,
-            { ...alarm, ...personal, setAt: now, revision: 0 },
-          ]),
+        alarms
+          // An alarm may have been moved into a group since the export.
+          .filter(({ id }) => !groups.some((group) => id in group.alarms))
+          .map((alarm) => [alarm.id, alarm]),
       );
     });
   } catch (error) {
     if (!isRefusedAs(error, "wrong_secret")) throw error;
-    throw new ExplainedFailure(i18n.t("profile.import.faults.invalid"));
+    throw new ProfileFileError(
+      i18n.t("profile.import.invalid"),
+      i18n.t("common.refusal.wrong_secret"),
+    );
   }
 }
