@@ -7,7 +7,7 @@ import type { Session } from "./session";
 import { targetId } from "./writes";
 
 /** Short enough that a second try still stops the others' ring within 10 s. */
-const answerPatienceMs = 4000;
+const answerResendDelayMs = 4000;
 
 const isUnsentAnswer = ({ write, acknowledged }: OutboxEntry) =>
   write.route === "postResponse" && !acknowledged;
@@ -58,13 +58,14 @@ export function createDrain(
       cancelRelease = services.clock.after(Math.min(...holds) - now, lane.run);
   }
 
-  /** An answer cannot wait for a dead connection to time out, so it is sent again beside it. */
-  async function request(entry: OutboxEntry): Promise<unknown> {
-    const { write, key } = entry;
-    const attempt = () => session.request(write.route, write.input, key);
+  /** An answer is sent again after `answerResendDelayMs`, without waiting for the first request to time out. */
+  async function sendRequest(entry: OutboxEntry): Promise<unknown> {
+    const { write, key, precondition } = entry;
+    const input = { ...write.input, ...precondition };
+    const attempt = () => session.request(write.route, input, key);
     if (!isUnsentAnswer(entry)) return attempt();
     return new Promise((resolve, reject) => {
-      const cancel = services.clock.after(answerPatienceMs, () => {
+      const cancel = services.clock.after(answerResendDelayMs, () => {
         if (store.get().outbox.includes(entry)) attempt().then(resolve, reject);
       });
       attempt().then(resolve, reject).finally(cancel);
@@ -73,7 +74,7 @@ export function createDrain(
 
   async function send(entry: OutboxEntry) {
     try {
-      await request(entry);
+      await sendRequest(entry);
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
       // First, so that the alarm goes straight from my time to the one that stands.

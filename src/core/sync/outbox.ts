@@ -19,26 +19,42 @@ export interface EnqueueOptions {
   /** On the steady clock. Until then the write shows but is not sent, and `withdraw` takes it back. */
   heldUntil?: number;
   /** The row that a form was opened with, which may have been an edit of mine that was since refused. */
-  basedOn?: Pick<Alarm, "version" | "updatedBy">;
-}
-
-/** Puts an entry behind my own queued edits of the same thing, so that it cannot conflict with them. */
-function inLine(state: State, entry: OutboxEntry): OutboxEntry {
-  const { write } = entry;
-  const { groupId } = write.input;
-  const needed = neededVersion(write);
-  const confirmed = versionIn(state.groups[groupId], write);
-  const shown = versionIn(groupsOf(state)[groupId], write);
-  if (needed === null || needed < confirmed || shown <= confirmed) return entry;
-  const input = { ...write.input, expectedVersion: shown };
-  return { ...entry, write: { ...write, input } as Write, follows: true };
+  basedOn?: Pick<Alarm, "version" | "updatedBy" | "updatedAt">;
 }
 
 /**
- * The write was made on an edit of mine that is gone. Someone else's edit has taken its version,
- * or may yet, and the server could not tell the two apart.
+ * Binds `entry` to the row that it edits: the confirmed row, or the result of this profile's
+ * queued edits of that row, so that those edits cannot conflict with each other.
  */
-function lostItsBase(
+function bindToBaseRow(state: State, entry: OutboxEntry): OutboxEntry {
+  const { write } = entry;
+  const { groupId } = write.input;
+  const expectedVersion = neededVersion(write);
+  const confirmedRow = targetIn(state.groups[groupId], write);
+  const confirmedVersion = confirmedRow?.version ?? 0;
+  if (expectedVersion === null || expectedVersion < confirmedVersion)
+    return entry;
+
+  const queuedVersion = versionIn(groupsOf(state)[groupId], write);
+  if (queuedVersion > confirmedVersion) {
+    const input = { ...write.input, expectedVersion: queuedVersion };
+    return {
+      ...entry,
+      write: { ...write, input } as Write,
+      follows: true,
+      precondition: { expectedUpdatedBy: state.profile?.id },
+    };
+  }
+  return confirmedRow && "updatedAt" in confirmedRow
+    ? { ...entry, precondition: { expectedUpdatedAt: confirmedRow.updatedAt } }
+    : entry;
+}
+
+/**
+ * True if `basedOn` no longer exists although its version number may: it was a queued edit that
+ * has been refused, or a confirmed row that a database restore has replaced.
+ */
+function hasStaleBase(
   state: State,
   write: Write,
   basedOn: EnqueueOptions["basedOn"],
@@ -46,13 +62,11 @@ function lostItsBase(
   const row = targetIn(groupsOf(state)[write.input.groupId], write);
   if (!row) return false;
   if (row.version < (neededVersion(write) ?? 0)) return true;
-  const me = state.profile?.id;
-  return (
-    "updatedBy" in row &&
-    row.version === basedOn?.version &&
-    basedOn.updatedBy === me &&
-    row.updatedBy !== me
-  );
+  if (!("updatedBy" in row) || row.version !== basedOn?.version) return false;
+  // The `updatedAt` of this profile's own edit changes when the server confirms it.
+  return basedOn.updatedBy === state.profile?.id
+    ? row.updatedBy !== basedOn.updatedBy
+    : row.updatedAt !== basedOn.updatedAt;
 }
 
 /** A start that joins a running countdown, or a second tap on one of its buttons. */
@@ -88,9 +102,9 @@ export function enqueue(
   return (draft) => {
     const state = current(draft);
     if (changesNothing(state, write)) return;
-    if (lostItsBase(state, write, basedOn))
+    if (hasStaleBase(state, write, basedOn))
       draft.notices.push(refusedNotice(state, entry, "stale_version", now));
-    else draft.outbox.push(inLine(state, entry));
+    else draft.outbox.push(bindToBaseRow(state, entry));
   };
 }
 
