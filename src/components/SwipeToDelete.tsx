@@ -9,14 +9,14 @@ import { radius, spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
 
 interface SwipeToDeleteProps {
-  /** If the card is still there once what this returns has settled, it slides back. */
+  /** If the row is still mounted when the returned promise settles, it closes again. */
   onDelete(): unknown;
   disabled?: boolean;
-  /** A card with an opaque fill. */
+  /** Must have an opaque background. */
   children: ReactNode;
 }
 
-/** A swipe is never the only way: the screen also needs a button that deletes. */
+/** For accessibility, the screen must also offer a delete button. */
 export function SwipeToDelete({
   onDelete,
   disabled,
@@ -25,7 +25,7 @@ export function SwipeToDelete({
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
 
-  async function swiped() {
+  async function handleSwipe() {
     await onDelete();
     swipeable.current?.close();
   }
@@ -36,11 +36,14 @@ export function SwipeToDelete({
       enabled={!disabled}
       rightThreshold={112}
       overshootRight={false}
-      onSwipeableWillOpen={swiped}
+      onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.card}
       renderRightActions={() => (
         <View
-          style={[styles.behind, { backgroundColor: colors.errorContainer }]}
+          style={[
+            styles.deleteAction,
+            { backgroundColor: colors.errorContainer },
+          ]}
         >
           <Icon
             source="delete-outline"
@@ -57,7 +60,7 @@ export function SwipeToDelete({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card },
-  behind: {
+  deleteAction: {
     flex: 1,
     alignItems: "flex-end",
     justifyContent: "center",

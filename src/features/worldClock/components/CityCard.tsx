@@ -13,13 +13,13 @@ import { CityTime } from "./CityTime";
 
 interface CityCardProps {
   clock: WorldClock;
-  /** Shows the buttons that move and delete it. */
+  /** Shows the move and delete buttons. */
   editing: boolean;
-  first: boolean;
-  last: boolean;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
-export function CityCard({ clock, editing, first, last }: CityCardProps) {
+export function CityCard({ clock, editing, isFirst, isLast }: CityCardProps) {
   const { t } = useTranslation();
   const core = useCore();
   const colors = useColors();
@@ -27,7 +27,7 @@ export function CityCard({ clock, editing, first, last }: CityCardProps) {
   const toast = useToast();
   const city = clock.cityLabel;
 
-  const remove = () =>
+  const deleteCity = () =>
     attempt(async () =>
       toast({
         text: t("worldClock.deleted", { city }),
@@ -36,7 +36,7 @@ export function CityCard({ clock, editing, first, last }: CityCardProps) {
     );
 
   return (
-    <SwipeToDelete onDelete={remove}>
+    <SwipeToDelete onDelete={deleteCity}>
       <View
         style={[styles.card, { backgroundColor: colors.surface }]}
         testID="city"
@@ -46,27 +46,27 @@ export function CityCard({ clock, editing, first, last }: CityCardProps) {
           tabIndex={0}
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === "delete" && remove()
+            nativeEvent.actionName === "delete" && deleteCity()
           }
         >
           <CityTime clock={clock} />
         </View>
         {editing && (
           <View style={styles.buttons}>
-            {(["up", "down"] as const).map((way) => (
+            {(["up", "down"] as const).map((direction) => (
               <IconButton
-                key={way}
-                icon={`arrow-${way}`}
-                label={t(`worldClock.move.${way}`, { city })}
+                key={direction}
+                icon={`arrow-${direction}`}
+                label={t(`worldClock.move.${direction}`, { city })}
                 color={colors.onSecondaryContainer}
                 fill={colors.secondaryContainer}
-                disabled={way === "up" ? first : last}
+                disabled={direction === "up" ? isFirst : isLast}
                 onPress={() =>
                   attempt(() =>
-                    moveWorldClock(core, clock.id, way === "up" ? -1 : 1),
+                    moveWorldClock(core, clock.id, direction === "up" ? -1 : 1),
                   )
                 }
-                testID={`city-${way}`}
+                testID={`city-${direction}`}
               />
             ))}
             <View style={styles.end}>
@@ -75,7 +75,7 @@ export function CityCard({ clock, editing, first, last }: CityCardProps) {
                 label={t("worldClock.delete", { city })}
                 color={colors.onErrorContainer}
                 fill={colors.errorContainer}
-                onPress={remove}
+                onPress={deleteCity}
                 testID="city-delete"
               />
             </View>

@@ -11,19 +11,24 @@ import type { WorldClock } from "../../../models/WorldClock";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { useLocalTime } from "../hooks/useLocalTime";
-import { offsetText } from "../services/offsetText";
+import { formatOffset } from "../services/formatOffset";
 
-const nearDays = ["time.yesterday", "time.today", "time.tomorrow"] as const;
+const relativeDayKeys = [
+  "time.yesterday",
+  "time.today",
+  "time.tomorrow",
+] as const;
 
 export function CityTime({ clock }: { clock: WorldClock }) {
   const { t } = useTranslation();
   const colors = useColors();
   const format = useFormat();
-  const { here, there } = useLocalTime(clock.zone);
-  const known = resolveZone(clock.zone) !== undefined;
-  // Across the date line two places can be two days apart.
-  const nearDay = nearDays[daysBetween(here.date, there.date) + 1];
-  const daytime = there.hour >= 6 && there.hour < 18;
+  const { deviceTime, zoneTime } = useLocalTime(clock.zone);
+  const isKnownZone = resolveZone(clock.zone) !== undefined;
+  // Undefined for zones across the date line whose dates differ by two days.
+  const relativeDayKey =
+    relativeDayKeys[daysBetween(deviceTime.date, zoneTime.date) + 1];
+  const daytime = zoneTime.hour >= 6 && zoneTime.hour < 18;
 
   return (
     <>
@@ -31,21 +36,23 @@ export function CityTime({ clock }: { clock: WorldClock }) {
         <Text variant="titleLarge" style={styles.shrink} testID="city-name">
           {clock.cityLabel}
         </Text>
-        {known && <ClockTime time={there} size={36} testID="city-time" />}
+        {isKnownZone && (
+          <ClockTime time={zoneTime} size={36} testID="city-time" />
+        )}
       </View>
-      {known ? (
+      {isKnownZone ? (
         <View style={styles.line}>
           <QuietText style={styles.shrink} testID="city-offset">
-            {nearDay ? t(nearDay) : format.date(there.date)} ·{" "}
-            {offsetText(t, there.offset - here.offset)}
+            {relativeDayKey ? t(relativeDayKey) : format.date(zoneTime.date)} ·{" "}
+            {formatOffset(t, zoneTime.offset - deviceTime.offset)}
           </QuietText>
-          <View style={styles.sky}>
+          <View style={styles.dayPeriod}>
             <Icon
               source={daytime ? "white-balance-sunny" : "moon-waning-crescent"}
               size={16}
               color={daytime ? colors.tertiary : colors.secondary}
             />
-            <QuietText testID="city-sky">
+            <QuietText testID="city-day-period">
               {t(daytime ? "worldClock.day" : "worldClock.night")}
             </QuietText>
           </View>
@@ -66,5 +73,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   shrink: { flexShrink: 1 },
-  sky: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  dayPeriod: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

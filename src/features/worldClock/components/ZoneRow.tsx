@@ -9,7 +9,7 @@ import { useAttempt } from "../../../hooks/useFeedback";
 import type { City } from "../services/cities";
 import { requireKnownZone } from "../services/worldClocks";
 import { zoneLabel } from "../services/zoneLabel";
-import { CityFinder } from "./CityFinder";
+import { CitySearch } from "./CitySearch";
 
 interface ZoneRowProps {
   value: string;
@@ -23,7 +23,7 @@ export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
   const attempt = useAttempt();
   const [open, setOpen] = useState(false);
 
-  const pick = ({ zone }: City) =>
+  const selectCity = ({ zone }: City) =>
     attempt(() => {
       setOpen(false);
       requireKnownZone(core, zone);
@@ -47,8 +47,8 @@ export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
           onClose={() => setOpen(false)}
           testID="zone-dialog"
         >
-          <View style={styles.finder}>
-            <CityFinder onPick={pick} />
+          <View style={styles.search}>
+            <CitySearch onPick={selectCity} />
           </View>
         </Dialog>
       )}
@@ -57,5 +57,5 @@ export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
 }
 
 const styles = StyleSheet.create({
-  finder: { height: 480, flexShrink: 1 },
+  search: { height: 480, flexShrink: 1 },
 });

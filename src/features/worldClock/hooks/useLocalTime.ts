@@ -4,16 +4,19 @@ import { useCore } from "../../../hooks/useCore";
 import { useNow } from "../../../hooks/useNow";
 import { useSelector } from "../../../hooks/useSelector";
 
-/** The time in a zone and on this phone. The component renders again each minute. */
+/** The current time in `zone` and in the device's zone. Re-renders the caller once per minute. */
 export function useLocalTime(zone?: string): {
-  here: LocalTime;
-  there: LocalTime;
+  deviceTime: LocalTime;
+  zoneTime: LocalTime;
 } {
-  // The anchor moves when the phone's clock is set, which cannot wait for the next minute.
-  const { home } = useSelector(({ live, clockAnchor }) => ({
-    home: live.zone,
-    lead: clockAnchor.steadyLead,
+  // Selecting `steadyLead` forces a re-render when the user sets the wall clock.
+  const { deviceZone } = useSelector(({ live, clockAnchor }) => ({
+    deviceZone: live.zone,
+    steadyLead: clockAnchor.steadyLead,
   }));
   const now = useNow(useCore().time.wall, { everyMs: minuteMs });
-  return { here: localTime(now, home), there: localTime(now, zone ?? home) };
+  return {
+    deviceTime: localTime(now, deviceZone),
+    zoneTime: localTime(now, zone ?? deviceZone),
+  };
 }

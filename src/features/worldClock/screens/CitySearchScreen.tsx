@@ -4,7 +4,7 @@ import { Screen } from "../../../components/Screen";
 import { useCore } from "../../../hooks/useCore";
 import { useTask } from "../../../hooks/useFeedback";
 import type { ScreenProps } from "../../../models/routes";
-import { CityFinder } from "../components/CityFinder";
+import { CitySearch } from "../components/CitySearch";
 import type { City } from "../services/cities";
 import { addWorldClock } from "../services/worldClocks";
 
@@ -13,7 +13,7 @@ export function CitySearchScreen({ navigation }: ScreenProps<"CitySearch">) {
   const core = useCore();
   const { run } = useTask();
 
-  const add = ({ zone, name }: City) =>
+  const addCity = ({ zone, name }: City) =>
     run(async () => {
       await addWorldClock(core, { zone, cityLabel: name });
       navigation.goBack();
@@ -21,7 +21,7 @@ export function CitySearchScreen({ navigation }: ScreenProps<"CitySearch">) {
 
   return (
     <Screen title={t("worldClock.add")} scroll={false} testID="city-search">
-      <CityFinder onPick={add} />
+      <CitySearch onPick={addCity} />
     </Screen>
   );
 }

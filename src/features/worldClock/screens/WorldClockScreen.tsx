@@ -11,16 +11,16 @@ import { Screen } from "../../../components/Screen";
 import { useSelector } from "../../../hooks/useSelector";
 import { floatingClearance, spacing } from "../../../theme/spacing";
 import { CityCard } from "../components/CityCard";
-import { HomeTime } from "../components/HomeTime";
+import { DeviceTime } from "../components/DeviceTime";
 
 export function WorldClockScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clocks = useSelector((state) => state.worldClocks);
   const [editing, setEditing] = useState(false);
-  const some = clocks.length > 0;
+  const hasClocks = clocks.length > 0;
 
-  function add() {
+  function openSearch() {
     setEditing(false);
     navigation.navigate("CitySearch");
   }
@@ -31,7 +31,7 @@ export function WorldClockScreen() {
       scroll={false}
       testID="world-clock"
       actions={
-        some && (
+        hasClocks && (
           <IconButton
             icon={editing ? "check" : "pencil-outline"}
             label={t(editing ? "common.done" : "worldClock.edit")}
@@ -48,14 +48,14 @@ export function WorldClockScreen() {
             <CityCard
               clock={item}
               editing={editing}
-              first={index === 0}
-              last={index === clocks.length - 1}
+              isFirst={index === 0}
+              isLast={index === clocks.length - 1}
             />
           </View>
         )}
         windowSize={7}
-        contentContainerStyle={[styles.list, some && styles.belowButton]}
-        ListHeaderComponent={HomeTime}
+        contentContainerStyle={[styles.list, hasClocks && styles.belowButton]}
+        ListHeaderComponent={DeviceTime}
         ListEmptyComponent={
           <EmptyState
             icon="earth"
@@ -66,16 +66,16 @@ export function WorldClockScreen() {
               kind="main"
               icon="plus"
               label={t("worldClock.add")}
-              onPress={add}
+              onPress={openSearch}
               testID="city-add"
             />
           </EmptyState>
         }
       />
-      {some && !editing && (
+      {hasClocks && !editing && (
         <AddButton
           label={t("worldClock.add")}
-          onPress={add}
+          onPress={openSearch}
           testID="city-add"
         />
       )}

@@ -1,89 +1,93 @@
-import list from "./cities.generated.json";
-import { fold } from "./fold";
+import cityList from "./cities.generated.json";
+import { normalizeSearchText } from "./normalizeSearchText";
+
+// scripts/cities/generate.ts documents the format of `cityList`.
 
 export interface City {
-  /** Its place in the list, which has the largest first. */
-  id: number;
   name: string;
   country: string;
   zone: string;
 }
 
-/** Bars divide the fields of each row; scripts/cities/generate.ts describes them. */
-const fieldsOf = (row = "") => row.split("|");
+const languageColumns = ["en", "de", "ja"];
 
-function buildIndex() {
-  const japanese = list.japanese.split("\n");
-  // On Android each call that normalises text crosses into Java, so there are only two.
-  const foldAll = (rows: string[]) => fold(rows.join("\n")).split("\n");
-  const places = list.zones.map((row) => {
-    const [zone = "", country = "", formerId = ""] = fieldsOf(row);
-    return {
-      zone,
-      formerId,
-      country: (country && list.countries[Number(country)]) || "",
-    };
-  });
+const japaneseNames = cityList.japaneseNames.split("\n");
+
+function getRegion(regionIndex = 0) {
+  const [zone = "UTC", countryIndex, formerZone = ""] =
+    cityList.regions[regionIndex]?.split("|") ?? [];
   return {
-    japanese,
-    places,
-    // A space leads every word, and a bar ends every name.
-    names: foldAll(
-      list.names.map((names, id) =>
-        `|${names}|${japanese[id]}|`.replace(/\|/g, "| "),
-      ),
-    ),
-    regions: foldAll(
-      places.map(({ zone, formerId, country }) =>
-        ` ${zone}|${formerId}|${country}|`.replace(/\|/g, "| "),
-      ),
-    ),
+    zone,
+    formerZone,
+    countryNames: cityList.countries[Number(countryIndex)] ?? "",
   };
 }
 
-let index: ReturnType<typeof buildIndex> | undefined;
-
-/** Named in English, German or Japanese, as far as the list knows how. */
-export function cityOf(id: number, locale: string): City {
-  const { japanese, places } = (index ??= buildIndex());
-  const { zone = "UTC", country = "" } = places[list.zoneOf[id] ?? 0] ?? {};
-  const [english = "", german] = fieldsOf(list.names[id]);
-  const column = ["en", "de", "ja"].indexOf(locale.slice(0, 2));
-  const inLanguage = (names: (string | undefined)[]) =>
+/** Returns the city at `cityIndex`, named in the language of `locale` or else in English. */
+export function getCity(cityIndex: number, locale: string): City {
+  const { zone, countryNames } = getRegion(cityList.regionIndexes[cityIndex]);
+  const [english, german] = cityList.names[cityIndex]?.split("|") ?? [];
+  const [japanese] = japaneseNames[cityIndex]?.split("|") ?? [];
+  const column = languageColumns.indexOf(locale.slice(0, 2));
+  const selectName = (names: (string | undefined)[]) =>
     names[column] || names[0] || "";
   return {
-    id,
     zone,
-    name: inLanguage([english, german, fieldsOf(japanese[id])[0]]),
-    country: inLanguage(fieldsOf(country)),
+    name: selectName([english, german, japanese]),
+    country: selectName(countryNames.split("|")),
   };
 }
 
 /**
- * The ids of the cities for which each typed word begins a word of a name, the country or the zone.
- * Whole names come first, then whole countries, names that begin so, and the rest.
+ * Turns each row "New York|NYC" into the key "| new york| nyc| ". A space precedes every word and
+ * "|" delimits every name, so `includes` can test for a word prefix or a full name.
  */
-export function findCities(query: string): number[] {
-  const { names, regions } = (index ??= buildIndex());
-  const phrase = fold(query.replace(/[|\s]+/g, " ")).trim();
-  if (phrase === "") return names.map((_, id) => id);
+function buildSearchKeys(rows: string[]): string[] {
+  // One call for all rows: on Android, each `String.normalize` call crosses JNI.
+  const text = rows.map((row) => `|${row}|`).join("\n");
+  return normalizeSearchText(text.replace(/\|/g, "| ")).split("\n");
+}
 
-  const words = phrase.split(" ").map((word) => ` ${word}`);
-  // In a zone's id, the city comes last.
-  const name = query.includes("/")
-    ? fold(query.replace(/.*\//, "")).trim()
-    : phrase;
-  const beginning = `| ${name}`;
-  const whole = `${beginning}|`;
-  const ranks: [number[], number[], number[], number[]] = [[], [], [], []];
+/**
+ * Builds the search index and returns the search function. It returns the indexes of the cities for
+ * which every word of `query` is a word prefix in a name, the country or the zone id. The order is:
+ * exact name, exact country, name prefix, other; each by descending population.
+ */
+export function createCitySearch(): (query: string) => number[] {
+  const nameKeys = buildSearchKeys(
+    cityList.names.map((names, index) => `${names}|${japaneseNames[index]}`),
+  );
+  const regionKeys = buildSearchKeys(
+    cityList.regions.map((_, index) =>
+      Object.values(getRegion(index)).join("|"),
+    ),
+  );
 
-  names.forEach((own, id) => {
-    const region = regions[list.zoneOf[id] ?? 0] ?? "";
-    for (const word of words)
-      if (!own.includes(word) && !region.includes(word)) return;
-    if (own.includes(whole)) ranks[0].push(id);
-    else if (region.includes(whole)) ranks[1].push(id);
-    else ranks[own.includes(beginning) ? 2 : 3].push(id);
-  });
-  return ranks.flat();
+  return (query) => {
+    const phrase = normalizeSearchText(query.replace(/[|\s]+/g, " ")).trim();
+    if (phrase === "") return nameKeys.map((_, index) => index);
+
+    const wordPrefixes = phrase.split(" ").map((word) => ` ${word}`);
+    // The last segment of a zone id is a city name.
+    const name = query.includes("/")
+      ? normalizeSearchText(query.slice(query.lastIndexOf("/"))).trim()
+      : phrase;
+    const namePrefix = `| ${name}`;
+    const fullName = `${namePrefix}|`;
+    const exactNames: number[] = [];
+    const exactCountries: number[] = [];
+    const prefixMatches: number[] = [];
+    const otherMatches: number[] = [];
+
+    nameKeys.forEach((nameKey, index) => {
+      const regionKey = regionKeys[cityList.regionIndexes[index] ?? 0] ?? "";
+      for (const prefix of wordPrefixes)
+        if (!nameKey.includes(prefix) && !regionKey.includes(prefix)) return;
+      if (nameKey.includes(fullName)) exactNames.push(index);
+      else if (regionKey.includes(fullName)) exactCountries.push(index);
+      else if (nameKey.includes(namePrefix)) prefixMatches.push(index);
+      else otherMatches.push(index);
+    });
+    return exactNames.concat(exactCountries, prefixMatches, otherMatches);
+  };
 }

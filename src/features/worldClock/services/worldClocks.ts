@@ -4,7 +4,7 @@ import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
 import type { WorldClock } from "../../../models/WorldClock";
 
-function rearrange(
+function updateWorldClocks(
   { store }: Core,
   change: (clocks: WorldClock[]) => unknown,
 ): Promise<void> {
@@ -14,47 +14,47 @@ function rearrange(
   });
 }
 
-function insert(core: Core, clock: WorldClock): Promise<void> {
+function insertWorldClock(core: Core, clock: WorldClock): Promise<void> {
   const isSame = ({ zone, cityLabel }: WorldClock) =>
     cityLabel === clock.cityLabel &&
     currentZoneId(zone) === currentZoneId(clock.zone);
-  return rearrange(
+  return updateWorldClocks(
     core,
     (clocks) =>
       clocks.some(isSame) || clocks.splice(clock.order, 0, { ...clock }),
   );
 }
 
-/** A zone that the phone does not know would read as UTC. */
+/** Throws if `zone` is missing from the device's zone data, since it would be displayed as UTC. */
 export function requireKnownZone({ i18n }: Core, zone: string): void {
   if (!resolveZone(zone))
     throw new ExplainedFailure(i18n.t("worldClock.unknownZone"));
 }
 
-/** Adds a city at the end, unless it is listed already. */
+/** Appends `city` unless the list already contains it. */
 export async function addWorldClock(
   core: Core,
   city: Pick<WorldClock, "zone" | "cityLabel">,
 ): Promise<void> {
   requireKnownZone(core, city.zone);
-  await insert(core, {
+  await insertWorldClock(core, {
     ...city,
     id: core.newId(),
     order: core.store.get().worldClocks.length,
   });
 }
 
-/** Gives the way to put it back where it was. */
+/** Resolves to an undo function that restores `clock` at its previous index. */
 export async function deleteWorldClock(
   core: Core,
   clock: WorldClock,
 ): Promise<() => Promise<void>> {
   let order = -1;
-  await rearrange(core, (clocks) => {
+  await updateWorldClocks(core, (clocks) => {
     order = clocks.findIndex(({ id }) => id === clock.id);
     if (order >= 0) clocks.splice(order, 1);
   });
-  return () => insert(core, order < 0 ? clock : { ...clock, order });
+  return () => insertWorldClock(core, order < 0 ? clock : { ...clock, order });
 }
 
 export function moveWorldClock(
@@ -62,9 +62,9 @@ export function moveWorldClock(
   id: string,
   step: -1 | 1,
 ): Promise<void> {
-  return rearrange(core, (clocks) => {
-    const from = clocks.findIndex((clock) => clock.id === id);
-    if (from >= 0 && clocks[from + step])
-      clocks.splice(from + step, 0, ...clocks.splice(from, 1));
+  return updateWorldClocks(core, (clocks) => {
+    const index = clocks.findIndex((clock) => clock.id === id);
+    if (index >= 0 && clocks[index + step])
+      clocks.splice(index + step, 0, ...clocks.splice(index, 1));
   });
 }

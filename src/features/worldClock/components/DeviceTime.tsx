@@ -8,22 +8,22 @@ import { spacing } from "../../../theme/spacing";
 import { useLocalTime } from "../hooks/useLocalTime";
 import { zoneLabel } from "../services/zoneLabel";
 
-/** This phone's own time, from which the offsets are measured. */
-export function HomeTime() {
+/** The time in the device's zone, which is the reference for each city's offset. */
+export function DeviceTime() {
   const format = useFormat();
   const zone = useSelector((state) => state.live.zone);
-  const { here } = useLocalTime();
+  const { deviceTime } = useLocalTime();
   return (
-    <View style={styles.home} testID="home-time">
-      <ClockTime time={here} size={72} weight="light" />
+    <View style={styles.container} testID="device-time">
+      <ClockTime time={deviceTime} size={72} weight="light" />
       <QuietText style={styles.date}>
-        {format.date(here.date)} · {zoneLabel(zone)}
+        {format.date(deviceTime.date)} · {zoneLabel(zone)}
       </QuietText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  home: { alignItems: "center", paddingBottom: spacing.lg },
+  container: { alignItems: "center", paddingBottom: spacing.lg },
   date: { textAlign: "center" },
 });
