@@ -7,13 +7,13 @@ import { IconButton } from "../../../components/IconButton";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt, useConfirm, useToast } from "../../../hooks/useFeedback";
 import { spacing } from "../../../theme/spacing";
-import { changeTimer, discardTimer, resetTimer } from "../services/countdowns";
+import { changeTimer, deleteTimer, resetTimer } from "../services/countdowns";
 
 interface CountdownActionsProps {
   countdown: Countdown;
   title: string;
   mayManage: boolean;
-  left: boolean;
+  hasLeft: boolean;
 }
 
 type Action =
@@ -23,7 +23,7 @@ export function CountdownActions({
   countdown,
   title,
   mayManage,
-  left,
+  hasLeft,
 }: CountdownActionsProps) {
   const { t } = useTranslation();
   const core = useCore();
@@ -32,58 +32,59 @@ export function CountdownActions({
   const toast = useToast();
   const { id, groupId } = countdown;
 
-  const perform: Record<Action, () => unknown> = {
+  const handlers: Record<Action, () => unknown> = {
     extend: () =>
       changeCountdown(countdown, "extend", core.time.nowFor(countdown))
         ? changeTimer(core, id, "extend")
-        : toast({ text: t("timers.faults.tooLong") }),
-    reset: () => resetTimer(core, id),
+        : toast({ text: t("timers.errors.tooLong") }),
+    reset: async () =>
+      toast({ text: t("timers.wasReset"), undo: await resetTimer(core, id) }),
     cancel: async () =>
-      toast({ text: t("timers.deleted"), undo: await discardTimer(core, id) }),
+      toast({ text: t("timers.deleted"), undo: await deleteTimer(core, id) }),
     async cancelForAll() {
-      const sure = await confirm({
+      const confirmed = await confirm({
         title: t("timers.cancelQuestion.title"),
         body: t("timers.cancelQuestion.body", { title }),
         confirm: t("timers.actions.cancelForAll"),
         cancel: t("timers.cancelQuestion.keep"),
         destructive: true,
       });
-      if (sure) await changeTimer(core, id, "cancel");
+      if (confirmed) await changeTimer(core, id, "cancel");
     },
     leave: () => core.ringing.leaveCountdown(id),
     rejoin: () => core.ringing.rejoinCountdown(id),
   };
 
-  function control(action: Action, icon?: string) {
+  function renderAction(action: Action, icon?: string) {
     const label = t(`timers.actions.${action}`);
-    const spoken = t("timers.actOn", { action: label, title });
-    const press = {
-      onPress: () => attempt(perform[action]),
+    const spokenLabel = t("timers.actOn", { action: label, title });
+    const buttonProps = {
+      onPress: () => attempt(handlers[action]),
       testID: `countdown-${action}`,
     };
     return icon ? (
-      <IconButton {...press} icon={icon} label={spoken} />
+      <IconButton {...buttonProps} icon={icon} label={spokenLabel} />
     ) : (
       <Button
-        {...press}
+        {...buttonProps}
         kind={action === "extend" ? "tonal" : "text"}
         label={label}
-        spokenLabel={spoken}
+        spokenLabel={spokenLabel}
       />
     );
   }
 
   return (
     <View style={styles.actions}>
-      {mayManage && control("extend")}
+      {mayManage && renderAction("extend")}
       <View style={styles.end}>
         {groupId
-          ? control(left ? "rejoin" : "leave")
-          : control("reset", "restore")}
+          ? renderAction(hasLeft ? "rejoin" : "leave")
+          : renderAction("reset", "restore")}
         {mayManage &&
           (groupId
-            ? control("cancelForAll", "close")
-            : control("cancel", "delete-outline"))}
+            ? renderAction("cancelForAll", "close")
+            : renderAction("cancel", "delete-outline"))}
       </View>
     </View>
   );

@@ -22,19 +22,19 @@ import { night, sunrise } from "../../../theme/colors";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { changeTimer, isReset } from "../services/countdowns";
-import { timerTitle } from "../services/wording";
+import { formatTimerTitle } from "../services/timerText";
 import { CountdownActions } from "./CountdownActions";
 import { CountdownDigits } from "./CountdownDigits";
-import { CountdownRing } from "./CountdownRing";
-import { RoundTrack } from "./RoundTrack";
+import { CountdownProgress } from "./CountdownProgress";
+import { RoundProgress } from "./RoundProgress";
 
 interface CountdownCardProps {
   id: string;
-  /** The screen already names its group. */
+  /** Omits the group name, for screens that already show it. */
   inGroup?: boolean;
 }
 
-function Card({
+function CountdownCardContent({
   countdown,
   inGroup,
 }: {
@@ -47,8 +47,8 @@ function Card({
   const format = useFormat();
   const attempt = useAttempt();
   const { id, groupId, startedBy } = countdown;
-  const { groupName, starter, mayManage, left, unshared, end } = useSelector(
-    (state) => {
+  const { groupName, starter, mayManage, left, unshared, endTime } =
+    useSelector((state) => {
       const group = groupId ? state.groups[groupId] : undefined;
       const { hour, minute } = localTime(
         core.time.wallFor(countdown, endsAt(countdown)),
@@ -60,12 +60,11 @@ function Card({
         mayManage: mayManageIn(state, groupId, startedBy),
         left: hasLeft(state, id),
         unshared: unsharedIdsOf(state).has(id),
-        end: { hour, minute },
+        endTime: { hour, minute },
       };
-    },
-  );
+    });
 
-  const title = timerTitle(t, format, countdown);
+  const title = formatTimerTitle(t, format, countdown);
   const paused = countdown.state === "paused";
   const ready = isReset(countdown);
   const action = paused ? "resume" : "pause";
@@ -76,7 +75,7 @@ function Card({
   const status = [
     paused
       ? t(ready ? "timers.ready" : "timers.paused")
-      : t("timers.endsAt", { time: format.time(end) }),
+      : t("timers.endsAt", { time: format.time(endTime) }),
     left && t("timers.wontRing"),
     unshared && t("timers.unshared"),
   ];
@@ -107,12 +106,12 @@ function Card({
           </QuietText>
         </View>
         <View>
-          <CountdownRing
+          <CountdownProgress
             countdown={countdown}
-            muted={paused || left}
+            inactive={paused || left}
             size={80}
           />
-          <View style={styles.hub}>
+          <View style={styles.progressCenter}>
             {mayManage ? (
               <IconButton
                 icon={paused ? "play" : "pause"}
@@ -136,30 +135,32 @@ function Card({
           </View>
         </View>
       </View>
-      {countdown.rounds && <RoundTrack countdown={countdown} />}
+      {countdown.rounds && <RoundProgress countdown={countdown} />}
       <CountdownActions
         countdown={countdown}
         title={title}
         mayManage={mayManage}
-        left={left}
+        hasLeft={left}
       />
     </View>
   );
 }
 
-export const CountdownCard = memo(function ById({
+export const CountdownCard = memo(function CountdownCardById({
   id,
   inGroup,
 }: CountdownCardProps) {
   const countdown = useSelector((state) => countdownsOf(state)[id]);
-  return countdown ? <Card countdown={countdown} inGroup={inGroup} /> : null;
+  return countdown ? (
+    <CountdownCardContent countdown={countdown} inGroup={inGroup} />
+  ) : null;
 });
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.base, borderRadius: radius.card },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
-  hub: {
+  progressCenter: {
     position: "absolute",
     inset: 0,
     alignItems: "center",

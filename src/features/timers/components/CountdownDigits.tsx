@@ -12,21 +12,24 @@ interface CountdownDigitsProps {
   color?: string;
 }
 
-/** What is left of it or, in rounds, of the present work or break. */
-export function CountdownDigits({ countdown, ...look }: CountdownDigitsProps) {
+/** The remaining time of `countdown` or, if it has rounds, of its current phase. */
+export function CountdownDigits({
+  countdown,
+  ...textProps
+}: CountdownDigitsProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { leftSec } = usePhase(countdown);
+  const { remainingSec } = usePhase(countdown);
   return (
     <Digits
-      {...look}
+      {...textProps}
       role="timer"
       aria-label={t("timers.left", {
-        length: format.duration(leftSec, "long"),
+        length: format.duration(remainingSec, "long"),
       })}
       testID="countdown-digits"
     >
-      {formatDigits(leftSec)}
+      {formatDigits(remainingSec)}
     </Digits>
   );
 }

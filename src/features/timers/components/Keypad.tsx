@@ -6,10 +6,11 @@ import { Icon, TouchableRipple } from "react-native-paper";
 import { Digits, fixedDigitSize } from "../../../components/Digits";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
+import { keypadDigitCount } from "../services/timerForm";
 
 interface KeypadProps {
-  /** Gets the way from the keys so far to the keys after this press. */
-  onKey(change: (keys: string) => string): void;
+  /** Receives an updater that maps the entered digits to the digits after this key press. */
+  onKey(update: (digits: string) => string): void;
 }
 
 const rows = [
@@ -19,13 +20,13 @@ const rows = [
   ["00", "0", "erase"],
 ];
 
-function after(keys: string, key: string): string {
+function applyKey(digits: string, key: string): string {
   return key === "erase"
-    ? keys.slice(0, -1)
-    : (keys + key).replace(/^0+/, "").slice(0, 6);
+    ? digits.slice(0, -1)
+    : (digits + key).replace(/^0+/, "").slice(0, keypadDigitCount);
 }
 
-export const Keypad = memo(function Keys({ onKey }: KeypadProps) {
+export const Keypad = memo(function KeypadGrid({ onKey }: KeypadProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -38,7 +39,7 @@ export const Keypad = memo(function Keys({ onKey }: KeypadProps) {
               borderless
               role="button"
               aria-label={key === "erase" ? t("timers.erase") : key}
-              onPress={() => onKey((keys) => after(keys, key))}
+              onPress={() => onKey((digits) => applyKey(digits, key))}
               onLongPress={key === "erase" ? () => onKey(() => "") : undefined}
               style={[styles.key, { backgroundColor: colors.surface }]}
               testID={`key-${key}`}

@@ -14,11 +14,11 @@ import { useSelector } from "../../../hooks/useSelector";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { startTimer } from "../services/countdowns";
-import { lengthText, timerTitle } from "../services/wording";
+import { formatTimerDuration, formatTimerTitle } from "../services/timerText";
 
 interface PresetRowProps {
   id: string;
-  /** The screen already names its group. */
+  /** Omits the group name, for screens that already show it. */
   inGroup?: boolean;
   onStarted?(): void;
 }
@@ -38,7 +38,7 @@ export function PresetRow({ id, inGroup, onStarted }: PresetRowProps) {
   );
   if (!preset) return null;
 
-  const start = (timer: TimerPreset) =>
+  const startPreset = (timer: TimerPreset) =>
     run(async () => {
       const { joined } = await startTimer(core, timer, {
         presetId: id,
@@ -48,13 +48,13 @@ export function PresetRow({ id, inGroup, onStarted }: PresetRowProps) {
       onStarted?.();
     });
 
-  const title = timerTitle(t, format, preset);
+  const title = formatTimerTitle(t, format, preset);
   const action = t(
     preset.groupId ? "timers.actions.startForGroup" : "timers.actions.start",
   );
-  const spoken = t("timers.actOn", { action, title });
-  const facts = [
-    (preset.label || preset.rounds) && lengthText(t, format, preset),
+  const spokenLabel = t("timers.actOn", { action, title });
+  const details = [
+    (preset.label || preset.rounds) && formatTimerDuration(t, format, preset),
     !inGroup && groupName,
     unshared && t("timers.unshared"),
   ];
@@ -63,7 +63,7 @@ export function PresetRow({ id, inGroup, onStarted }: PresetRowProps) {
     <View testID="preset">
       <Row
         title={title}
-        description={facts.filter(Boolean).join(" · ")}
+        description={details.filter(Boolean).join(" · ")}
         icon={preset.rounds ? "repeat" : "timer-sand"}
         onPress={() => navigation.navigate("TimerEdit", { presetId: id })}
         testID="preset-open"
@@ -72,10 +72,10 @@ export function PresetRow({ id, inGroup, onStarted }: PresetRowProps) {
             <View style={styles.start}>
               <IconButton
                 icon="play"
-                label={spoken}
+                label={spokenLabel}
                 color={colors.onSecondaryContainer}
                 fill={colors.secondaryContainer}
-                onPress={() => start(preset)}
+                onPress={() => startPreset(preset)}
                 testID="preset-start"
               />
             </View>
@@ -88,8 +88,8 @@ export function PresetRow({ id, inGroup, onStarted }: PresetRowProps) {
             kind="tonal"
             icon="play"
             label={action}
-            spokenLabel={spoken}
-            onPress={() => start(preset)}
+            spokenLabel={spokenLabel}
+            onPress={() => startPreset(preset)}
             testID="preset-start"
           />
         </View>

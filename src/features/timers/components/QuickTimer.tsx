@@ -12,48 +12,49 @@ import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { startQuickTimer } from "../services/countdowns";
 import {
-  keyedLength,
-  lengthFault,
-  lengthUnits,
-  secondsOf,
+  durationUnits,
+  parseDuration,
+  splitKeypadDigits,
+  validateDuration,
 } from "../services/timerForm";
-import { FaultText } from "./FaultText";
+import { DurationErrorText } from "./DurationErrorText";
 import { Keypad } from "./Keypad";
 
 interface QuickTimerProps {
-  /** True at each key, and false once the timer is started or given up. */
-  onKeying(keying: boolean): void;
+  /** Called with true on each key press, and with false after Start or Cancel. */
+  onEditingChange(editing: boolean): void;
   closable: boolean;
 }
 
-const oneTapSeconds = [60, 300, 600, 1800];
+const shortcutDurationsSec = [60, 300, 600, 1800];
 
-export function QuickTimer({ onKeying, closable }: QuickTimerProps) {
+export function QuickTimer({ onEditingChange, closable }: QuickTimerProps) {
   const { t } = useTranslation();
   const core = useCore();
   const colors = useColors();
   const format = useFormat();
   const { run } = useTask();
-  const [keys, setKeys] = useState("");
-  const [tried, setTried] = useState(false);
-  const length = keyedLength(keys);
-  const seconds = secondsOf(length);
-  const fault = lengthFault(seconds);
+  const [digits, setDigits] = useState("");
+  const [submitted, setSubmitted] = useState(false);
+  const duration = splitKeypadDigits(digits);
+  const seconds = parseDuration(duration);
+  const error = validateDuration(seconds);
 
   const onKey = useCallback(
-    (change: (before: string) => string) => {
-      setKeys(change);
-      setTried(false);
-      onKeying(true);
+    (update: (previousDigits: string) => string) => {
+      setDigits(update);
+      setSubmitted(false);
+      onEditingChange(true);
     },
-    [onKeying],
+    [onEditingChange],
   );
 
-  const start = (durationSec: number) =>
+  const startCountdown = (durationSec: number) =>
     run(async () => {
       await startQuickTimer(core, durationSec);
-      setKeys("");
-      onKeying(false);
+      setDigits("");
+      setSubmitted(false);
+      onEditingChange(false);
     });
 
   return (
@@ -63,18 +64,18 @@ export function QuickTimer({ onKeying, closable }: QuickTimerProps) {
         role="timer"
         aria-live="polite"
         aria-label={format.duration(seconds, "long")}
-        style={styles.length}
-        testID="keyed-length"
+        style={styles.duration}
+        testID="quick-duration"
       >
-        {lengthUnits.map((unit, index) => {
+        {durationUnits.map((unit, index) => {
           const color =
-            keys.length > 4 - 2 * index
+            digits.length > 4 - 2 * index
               ? colors.primary
               : colors.onSurfaceVariant;
           return (
             <View key={unit} style={styles.part}>
               <Digits size={56} color={color}>
-                {length[unit]}
+                {duration[unit]}
               </Digits>
               <Text
                 allowFontScaling={false}
@@ -87,14 +88,16 @@ export function QuickTimer({ onKeying, closable }: QuickTimerProps) {
           );
         })}
       </View>
-      {fault && (tried || keys !== "") && <FaultText fault={fault} />}
+      {error && (submitted || digits !== "") && (
+        <DurationErrorText error={error} />
+      )}
       <Keypad onKey={onKey} />
       <View style={styles.buttons}>
         {closable && (
           <Button
             kind="tonal"
             label={t("common.cancel")}
-            onPress={() => onKeying(false)}
+            onPress={() => onEditingChange(false)}
             style={styles.wide}
             testID="quick-cancel"
           />
@@ -103,13 +106,13 @@ export function QuickTimer({ onKeying, closable }: QuickTimerProps) {
           kind="main"
           icon="play"
           label={t("timers.actions.start")}
-          onPress={() => (fault ? setTried(true) : start(seconds))}
+          onPress={() => (error ? setSubmitted(true) : startCountdown(seconds))}
           style={styles.wide}
           testID="quick-start"
         />
       </View>
-      <View style={styles.oneTap}>
-        {oneTapSeconds.map((durationSec) => (
+      <View style={styles.shortcuts}>
+        {shortcutDurationsSec.map((durationSec) => (
           <Button
             key={durationSec}
             label={format.duration(durationSec)}
@@ -117,7 +120,7 @@ export function QuickTimer({ onKeying, closable }: QuickTimerProps) {
               action: t("timers.actions.start"),
               title: format.duration(durationSec, "long"),
             })}
-            onPress={() => start(durationSec)}
+            onPress={() => startCountdown(durationSec)}
             style={styles.shortcut}
             testID={`quick-${durationSec}`}
           />
@@ -129,7 +132,7 @@ export function QuickTimer({ onKeying, closable }: QuickTimerProps) {
 
 const styles = StyleSheet.create({
   quick: { width: "100%", maxWidth: 420, alignSelf: "center", gap: spacing.sm },
-  length: {
+  duration: {
     flexDirection: "row",
     justifyContent: "center",
     gap: spacing.md,
@@ -143,6 +146,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   wide: { flexGrow: 1, minHeight: 56, borderRadius: 28 },
-  oneTap: { flexDirection: "row", flexWrap: "wrap" },
+  shortcuts: { flexDirection: "row", flexWrap: "wrap" },
   shortcut: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

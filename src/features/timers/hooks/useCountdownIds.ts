@@ -2,25 +2,31 @@ import { endsAt } from "@social-clock/contract";
 
 import { useCore } from "../../../hooks/useCore";
 import { useSelector } from "../../../hooks/useSelector";
-import { countdownsInOrder } from "../services/countdowns";
+import { selectSortedCountdowns } from "../services/countdowns";
 import { useRenderAt } from "./useRenderAt";
 
-/** The countdowns to show, or one group's. A group's goes when its time is up; mine stays until it is stopped. */
+/**
+ * The ids of the visible countdowns, limited to `groupId` if given. A group countdown is
+ * removed at its end time; a personal one stays visibleUntil it is stopped.
+ */
 export function useCountdownIds(groupId?: string): string[] {
   const { time } = useCore();
   const now = time.server();
-  const shown = useSelector((state) =>
-    countdownsInOrder(state)
+  const visible = useSelector((state) =>
+    selectSortedCountdowns(state)
       .filter((countdown) => !groupId || countdown.groupId === groupId)
       .map((countdown) => ({
         id: countdown.id,
-        until:
+        visibleUntil:
           countdown.groupId && countdown.state === "running"
             ? endsAt(countdown)
             : Infinity,
       })),
-  ).filter(({ until }) => until > now);
+  ).filter(({ visibleUntil }) => visibleUntil > now);
 
-  useRenderAt(time.server, Math.min(...shown.map(({ until }) => until)));
-  return shown.map(({ id }) => id);
+  useRenderAt(
+    time.server,
+    Math.min(...visible.map(({ visibleUntil }) => visibleUntil)),
+  );
+  return visible.map(({ id }) => id);
 }

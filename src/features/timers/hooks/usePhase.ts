@@ -4,7 +4,7 @@ import { phaseOf } from "../../../core/ringing/phases";
 import { useCore } from "../../../hooks/useCore";
 import { useNow } from "../../../hooks/useNow";
 
-/** Where a countdown stands. The component renders again as each of its seconds passes. */
+/** The current phase of `countdown`. Re-renders the caller once per second while it runs. */
 export function usePhase(countdown: Countdown) {
   const { time } = useCore();
   const now = useNow(() => time.nowFor(countdown), {
@@ -12,11 +12,14 @@ export function usePhase(countdown: Countdown) {
     from: countdown.startAtUtc,
   });
   const phase = phaseOf(countdown, now);
-  // Another member's start can lie a moment ahead of this phone's idea of the server's clock.
-  const leftMs = Math.max(0, Math.min(phase.remainingMs, phase.durationMs));
+  // Clamped: a `startAtUtc` set by another device can be ahead of the local server-time estimate.
+  const remainingMs = Math.max(
+    0,
+    Math.min(phase.remainingMs, phase.durationMs),
+  );
   return {
     ...phase,
-    leftSec: Math.ceil(leftMs / 1000),
-    share: leftMs / phase.durationMs,
+    remainingSec: Math.ceil(remainingMs / 1000),
+    remainingFraction: remainingMs / phase.durationMs,
   };
 }

@@ -1,10 +1,10 @@
 import { dayMs } from "../../../core/time/dates";
 import { useNow } from "../../../hooks/useNow";
 
-/** Renders again when a clock reaches an instant, which is never for `Infinity`. */
-export function useRenderAt(read: () => number, instant: number): void {
-  // Held short of the instant, so that one which passes during this render is not missed.
-  useNow(() => Math.min(read(), instant - 1), {
+/** Re-renders the caller when `readClock()` reaches `instant`. `Infinity` schedules nothing. */
+export function useRenderAt(readClock: () => number, instant: number): void {
+  // Clamping to `instant - 1` schedules the tick even if `instant` passes during this render.
+  useNow(() => Math.min(readClock(), instant - 1), {
     everyMs: instant < Infinity ? dayMs : null,
     from: instant,
   });

@@ -13,10 +13,10 @@ import type { StackRoutes } from "../../../models/routes";
 import { defaultSound } from "../../../models/Sound";
 import { deletePreset, savePreset } from "../services/presets";
 import {
+  createFormValues,
   type ParsedTimer,
   TimerForm,
-  type TypedTimer,
-  typedTimer,
+  type TimerFormValues,
 } from "../services/timerForm";
 
 export function useTimerForm({
@@ -28,22 +28,22 @@ export function useTimerForm({
   const navigation = useNavigation();
   const toast = useToast();
   const { busy, run } = useTask();
-  const [opened] = useState(() =>
+  const [original] = useState(() =>
     presetId ? presetsOf(core.store.get())[presetId] : undefined,
   );
   const readOnly = useSelector(
-    (state) => !mayEditIn(state, opened?.groupId ?? null),
+    (state) => !mayEditIn(state, original?.groupId ?? null),
   );
   const vibrate = useSelector((state) => state.settings.defaultVibrate);
 
   const { control, handleSubmit, formState, trigger } = useForm<
-    TypedTimer,
+    TimerFormValues,
     unknown,
     ParsedTimer
   >({
     resolver: valibotResolver(TimerForm),
-    defaultValues: typedTimer(
-      opened ?? {
+    defaultValues: createFormValues(
+      original ?? {
         label: "",
         durationSec: 0,
         rounds: null,
@@ -53,35 +53,35 @@ export function useTimerForm({
       },
     ),
   });
-  const release = useLeaveGuard(formState.isDirty);
+  const releaseLeaveGuard = useLeaveGuard(formState.isDirty);
   const { isSubmitted } = formState;
 
-  function leave() {
-    release();
+  function closeScreen() {
+    releaseLeaveGuard();
     navigation.goBack();
   }
 
   return {
     control,
-    opened,
+    original,
     readOnly,
     busy,
-    /** The lengths are judged together, so a change to one can mend another's error. */
-    recheck: () => isSubmitted && trigger(),
-    save: handleSubmit((timer) =>
+    /** The durations are validated together, so changing one can clear the error of another. */
+    revalidate: () => isSubmitted && trigger(),
+    saveTimer: handleSubmit((timer) =>
       run(async () => {
-        await savePreset(core, timer, opened);
-        leave();
+        await savePreset(core, timer, original);
+        closeScreen();
       }),
     ),
-    remove: () =>
+    removeTimer: () =>
       run(async () => {
-        if (!opened) return;
+        if (!original) return;
         toast({
           text: t("timers.deleted"),
-          undo: await deletePreset(core, opened),
+          undo: await deletePreset(core, original),
         });
-        leave();
+        closeScreen();
       }),
   };
 }

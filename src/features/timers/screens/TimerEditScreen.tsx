@@ -1,6 +1,6 @@
+import { limits } from "@social-clock/contract";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { limits } from "@social-clock/contract";
 
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
@@ -13,30 +13,37 @@ import { useCore } from "../../../hooks/useCore";
 import type { ScreenProps } from "../../../models/routes";
 import { GroupRow } from "../../groups/components/GroupRow";
 import { SoundRow } from "../../sounds/components/SoundRow";
-import { TimerLengths } from "../components/TimerLengths";
+import { TimerDurations } from "../components/TimerDurations";
 import { useTimerForm } from "../hooks/useTimerForm";
 
 export function TimerEditScreen({ route }: ScreenProps<"TimerEdit">) {
   const { t } = useTranslation();
   const { os } = useCore().services.device;
-  const { control, opened, readOnly, busy, recheck, save, remove } =
-    useTimerForm(route.params);
+  const {
+    control,
+    original,
+    readOnly,
+    busy,
+    revalidate,
+    saveTimer,
+    removeTimer,
+  } = useTimerForm(route.params);
   const sound = useController({ control, name: "soundId" }).field;
   const vibrate = useController({ control, name: "vibrate" }).field;
   const group = useController({ control, name: "groupId" }).field;
-  const copying = opened && opened.groupId !== group.value;
+  const copying = original && original.groupId !== group.value;
 
   return (
     <Screen
-      title={t(opened ? "timers.edit.title" : "timers.edit.newTitle")}
+      title={t(original ? "timers.edit.title" : "timers.edit.newTitle")}
       testID="timer-edit"
       actions={
-        opened &&
+        original &&
         !readOnly && (
           <IconButton
             icon="delete-outline"
             label={t("common.delete")}
-            onPress={remove}
+            onPress={removeTimer}
             testID="timer-delete"
           />
         )
@@ -47,7 +54,7 @@ export function TimerEditScreen({ route }: ScreenProps<"TimerEdit">) {
             kind="main"
             label={t(copying ? "timers.edit.saveCopy" : "common.save")}
             busy={busy}
-            onPress={save}
+            onPress={saveTimer}
             testID="timer-save"
           />
         )
@@ -56,7 +63,11 @@ export function TimerEditScreen({ route }: ScreenProps<"TimerEdit">) {
       {readOnly && (
         <Callout icon="lock-outline" title={t("timers.edit.readOnly")} />
       )}
-      <TimerLengths control={control} onChanged={recheck} disabled={readOnly} />
+      <TimerDurations
+        control={control}
+        onChanged={revalidate}
+        disabled={readOnly}
+      />
       <TextField
         control={control}
         name="label"

@@ -15,7 +15,7 @@ import { CountdownCard } from "../components/CountdownCard";
 import { PresetRow } from "../components/PresetRow";
 import { QuickTimer } from "../components/QuickTimer";
 import { useCountdownIds } from "../hooks/useCountdownIds";
-import { presetIdsOf } from "../services/presets";
+import { selectPresetIds } from "../services/presets";
 
 interface Item {
   kind: "countdown" | "heading" | "preset";
@@ -26,13 +26,13 @@ export function TimersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const countdownIds = useCountdownIds();
-  const presetIds = useSelector(presetIdsOf);
+  const presetIds = useSelector(selectPresetIds);
   const list = useRef<FlatList<Item>>(null);
-  // Once in use the keypad stays, also when another member starts a countdown.
-  const [keying, setKeying] = useState(false);
+  // Keeps the keypad open during input, even if another member starts a countdown.
+  const [editing, setEditing] = useState(false);
   const idle = countdownIds.length === 0;
 
-  const showTop = useCallback(
+  const scrollToTop = useCallback(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [],
   );
@@ -49,15 +49,15 @@ export function TimersScreen() {
             <PresetRow
               id={id}
               onStarted={() => {
-                setKeying(false);
-                showTop();
+                setEditing(false);
+                scrollToTop();
               }}
             />
           </Section>
         )}
       </View>
     ),
-    [t, showTop],
+    [t, scrollToTop],
   );
 
   const items: Item[] = [
@@ -80,8 +80,8 @@ export function TimersScreen() {
           <View style={styles.top}>
             <PermissionCard />
             <Notices subject="timer" />
-            {(idle || keying) && (
-              <QuickTimer onKeying={setKeying} closable={!idle} />
+            {(idle || editing) && (
+              <QuickTimer onEditingChange={setEditing} closable={!idle} />
             )}
           </View>
         }
@@ -100,12 +100,12 @@ export function TimersScreen() {
           </Section>
         }
       />
-      {!idle && !keying && (
+      {!idle && !editing && (
         <AddButton
           label={t("timers.add")}
           onPress={() => {
-            setKeying(true);
-            showTop();
+            setEditing(true);
+            scrollToTop();
           }}
           testID="timer-add"
         />

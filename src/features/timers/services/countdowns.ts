@@ -18,9 +18,9 @@ import { countdownsOf, groupsOf } from "../../../core/sync/view";
 import { defaultSound } from "../../../models/Sound";
 import type { State } from "../../../models/State";
 
-interface Started {
+interface StartResult {
   id: string;
-  /** The same saved timer was already running for the group. */
+  /** True if the preset was already running in the group, in which case `id` is that countdown. */
   joined: boolean;
 }
 
@@ -28,7 +28,7 @@ async function startForGroup(
   core: Core,
   fields: CountdownFields,
   groupId: string,
-): Promise<Started> {
+): Promise<StartResult> {
   const group = groupsOf(core.store.get())[groupId];
   const running = countdownToJoin(group, fields);
   if (running) {
@@ -39,7 +39,10 @@ async function startForGroup(
     isLive(other, fields.startAtUtc),
   );
   if (live.length >= limits.countdownsPerGroup)
-    throw new Refusal("too_many_countdowns");
+    throw new Refusal(
+      "too_many_countdowns",
+      `Group ${groupId} has ${live.length} live countdowns`,
+    );
   await core.store.save(
     enqueue(core, { route: "startCountdown", input: { ...fields, groupId } }),
   );
@@ -53,7 +56,7 @@ export async function startTimer(
     presetId = null,
     groupId = null,
   }: Partial<Pick<Countdown, "presetId" | "groupId">> = {},
-): Promise<Started> {
+): Promise<StartResult> {
   const id = core.newId();
   const at = core.time.nowFor({ groupId });
   const fields = parseRequest(CountdownFields, {
@@ -73,12 +76,12 @@ export async function startTimer(
   return { id, joined: false };
 }
 
-/** A timer that was not saved first, with the default sound and vibration. */
+/** Starts a personal timer without a preset, using the default sound and vibration. */
 export function startQuickTimer(
   core: Core,
   durationSec: number,
   label = "",
-): Promise<Started> {
+): Promise<StartResult> {
   return startTimer(core, {
     label,
     durationSec,
@@ -88,16 +91,16 @@ export function startQuickTimer(
   });
 }
 
-/** On a group's countdown, the change is for everyone. */
+/** Applies `action` to countdown `id`. For a group countdown, the change is queued for all members. */
 export async function changeTimer(
   core: Core,
   id: string,
   action: CountdownAction,
 ): Promise<void> {
-  const shown = countdownsOf(core.store.get())[id];
-  if (!shown) return;
-  const { groupId, version: expectedVersion } = shown;
-  const at = core.time.nowFor(shown);
+  const current = countdownsOf(core.store.get())[id];
+  if (!current) return;
+  const { groupId, version: expectedVersion } = current;
+  const at = core.time.nowFor(current);
 
   await core.store.save(
     groupId
@@ -114,9 +117,22 @@ export async function changeTimer(
   );
 }
 
-/** A personal timer goes back to the length that it was started with, and waits. */
-export function resetTimer({ store }: Core, id: string): Promise<void> {
-  return store.save(({ countdowns }) => {
+/** Returns a function that restores personal timer `id` to its current value. */
+function createUndo({ store }: Core, id: string): () => Promise<void> {
+  const countdown = store.get().countdowns[id];
+  return () =>
+    store.save(({ countdowns }) => {
+      if (countdown) countdowns[id] = countdown;
+    });
+}
+
+/** Pauses personal timer `id` at its initial duration. Resolves to an undo function. */
+export async function resetTimer(
+  core: Core,
+  id: string,
+): Promise<() => Promise<void>> {
+  const undo = createUndo(core, id);
+  await core.store.save(({ countdowns }) => {
     const countdown = countdowns[id];
     if (!countdown) return;
     countdown.durationSec =
@@ -125,6 +141,7 @@ export function resetTimer({ store }: Core, id: string): Promise<void> {
     countdown.state = "paused";
     countdown.version += 1;
   });
+  return undo;
 }
 
 export function isReset({
@@ -135,22 +152,20 @@ export function isReset({
   return !groupId && pausedRemainingSec === durationSec;
 }
 
-/** Deletes a personal timer, and gives the way to undo that. */
-export async function discardTimer(
+/** Deletes personal timer `id`. Resolves to an undo function. */
+export async function deleteTimer(
   core: Core,
   id: string,
 ): Promise<() => Promise<void>> {
-  const countdown = core.store.get().countdowns[id];
+  const undo = createUndo(core, id);
   await changeTimer(core, id, "cancel");
-  return () =>
-    core.store.save(({ countdowns }) => {
-      if (countdown) countdowns[id] = countdown;
-    });
+  return undo;
 }
 
-/** Mine, newest first, and then my groups'. No button on a card changes its place. */
-export function countdownsInOrder(state: State): Countdown[] {
-  const beganAt = ({ id }: Countdown) => state.countdowns[id]?.began?.at ?? 0;
+/** Personal countdowns, newest first, then group countdowns by label. Pause and extend keep the order. */
+export function selectSortedCountdowns(state: State): Countdown[] {
+  const getStartTime = ({ id }: Countdown) =>
+    state.countdowns[id]?.began?.at ?? 0;
   return Object.values(countdownsOf(state))
     .filter(
       (countdown) =>
@@ -158,6 +173,7 @@ export function countdownsInOrder(state: State): Countdown[] {
     )
     .sort(
       (a, b) =>
-        beganAt(b) - beganAt(a) || (a.label + a.id < b.label + b.id ? -1 : 1),
+        getStartTime(b) - getStartTime(a) ||
+        (a.label + a.id < b.label + b.id ? -1 : 1),
     );
 }

@@ -15,7 +15,7 @@ import { undoMs } from "../../../models/Outbox";
 import type { State } from "../../../models/State";
 import { usableSound } from "../../sounds/services/library";
 
-const presetsInOrder = selector(
+const selectSortedPresets = selector(
   (state) => [presetsOf(state)],
   (presets) =>
     Object.values(presets).sort(
@@ -26,14 +26,14 @@ const presetsInOrder = selector(
     ),
 );
 
-/** Mine and then my groups', shortest first; or those of one group. */
-export function presetIdsOf(state: State, groupId?: string): string[] {
-  return presetsInOrder(state)
+/** Personal presets, then group presets, each by ascending duration. Limited to `groupId` if given. */
+export function selectPresetIds(state: State, groupId?: string): string[] {
+  return selectSortedPresets(state)
     .filter((preset) => !groupId || preset.groupId === groupId)
     .map(({ id }) => id);
 }
 
-function removal(
+function createDeleteRecipe(
   core: Core,
   { id, groupId, version }: TimerPreset,
   heldUntil?: number,
@@ -51,28 +51,32 @@ function removal(
 }
 
 /**
- * Creates a saved timer, or changes the one that a form `opened`. One given to another group, or
- * taken out of its own, is copied: a refusal then loses nothing. Resolves to its id.
+ * Creates a preset or updates `original`, and resolves to its id. If `groupId` differs from
+ * `original.groupId`, it saves a copy, so a server rejection cannot lose the original.
  */
 export async function savePreset(
   core: Core,
   { groupId, ...timer }: TimerFields & Pick<TimerPreset, "groupId">,
-  opened?: TimerPreset,
+  original?: TimerPreset,
 ): Promise<string> {
   const state = core.store.get();
   const soundId = usableSound(state, timer.soundId, groupId);
   const fields = parseRequest(TimerFields, { ...timer, soundId });
-  const basedOn = opened?.groupId === groupId ? opened : undefined;
+  const basedOn = original?.groupId === groupId ? original : undefined;
   const id = basedOn?.id ?? core.newId();
   const version = basedOn?.version ?? 0;
 
   if (groupId) {
-    if (!state.groups[groupId]) throw new Refusal("not_found");
+    if (!state.groups[groupId])
+      throw new Refusal("not_found", `Unknown groupId ${groupId}`);
     if (
       !basedOn &&
-      presetIdsOf(state, groupId).length >= limits.presetsPerGroup
+      selectPresetIds(state, groupId).length >= limits.presetsPerGroup
     )
-      throw new Refusal("too_many_presets");
+      throw new Refusal(
+        "too_many_presets",
+        `Group ${groupId} has ${limits.presetsPerGroup} presets`,
+      );
     const input = { ...fields, groupId, id, expectedVersion: version };
     await core.store.save(
       enqueue(core, { route: "putPreset", input }, { basedOn }),
@@ -80,15 +84,15 @@ export async function savePreset(
     return id;
   }
 
-  const me = state.profile?.id ?? null;
+  const profileId = state.profile?.id ?? null;
   const updatedAt = Math.round(core.time.wall());
   await core.store.save(({ presets }) => {
     presets[id] = {
       ...fields,
       id,
       groupId,
-      ownerProfileId: me,
-      updatedBy: me,
+      ownerProfileId: profileId,
+      updatedBy: profileId,
       updatedAt,
       version: version + 1,
     };
@@ -96,13 +100,13 @@ export async function savePreset(
   return id;
 }
 
-/** Gives the way to undo it. A group hears of the deletion only once Undo has gone. */
+/** Resolves to an undo function. A group deletion stays in the outbox until the undo timeout expires. */
 export async function deletePreset(
   core: Core,
   preset: TimerPreset,
 ): Promise<() => Promise<void>> {
   await core.store.save(
-    removal(core, preset, core.time.steady() + undoMs + 1000),
+    createDeleteRecipe(core, preset, core.time.steady() + undoMs + 1000),
   );
   return async () => {
     if (!preset.groupId) await savePreset(core, preset, preset);

@@ -7,103 +7,109 @@ import {
 } from "@social-clock/contract";
 import * as v from "valibot";
 
-export const lengthUnits = ["hours", "minutes", "seconds"] as const;
+export const durationUnits = ["hours", "minutes", "seconds"] as const;
 
-/** A length as it is typed. A part may be empty, or overflow: 90 minutes is fine. */
-const Length = v.object(v.entriesFromList(lengthUnits, v.string()));
-export type Length = v.InferOutput<typeof Length>;
+export const keypadDigitCount = 6;
 
-/** NaN unless each part is a whole number. Japanese keyboards give full-width digits. */
-export function secondsOf(length: Length): number {
-  return lengthUnits.reduce((total, unit) => {
-    const typed = length[unit].normalize("NFKC").trim();
-    return total * 60 + (/^\d*$/.test(typed) ? Number(typed) : NaN);
+/** A duration as entered. A part may be empty or exceed its unit, such as 90 minutes. */
+const DurationInput = v.object(v.entriesFromList(durationUnits, v.string()));
+type DurationInput = v.InferOutput<typeof DurationInput>;
+
+/** Returns seconds, or NaN if a part is not an integer. NFKC converts full-width digits. */
+export function parseDuration(input: DurationInput): number {
+  return durationUnits.reduce((total, unit) => {
+    const text = input[unit].normalize("NFKC").trim();
+    return total * 60 + (/^\d*$/.test(text) ? Number(text) : NaN);
   }, 0);
 }
 
-function lengthOf(seconds: number): Length {
-  const part = (value: number) => String(Math.floor(value) || "");
+function splitDuration(seconds: number): DurationInput {
+  const formatPart = (value: number) => String(Math.floor(value) || "");
   return {
-    hours: part(seconds / 3600),
-    minutes: part((seconds / 60) % 60),
-    seconds: part(seconds % 60),
+    hours: formatPart(seconds / 3600),
+    minutes: formatPart((seconds / 60) % 60),
+    seconds: formatPart(seconds % 60),
   };
 }
 
-/** A keypad fills from the right: "130" is 1 minute 30. */
-export function keyedLength(keys: string): Length {
-  const [hours = "", minutes = "", seconds = ""] =
-    keys.padStart(6, "0").match(/../g) ?? [];
-  return { hours, minutes, seconds };
+/** Right-aligns `digits` as HHMMSS: "130" is 1 minute 30 seconds. */
+export function splitKeypadDigits(digits: string): DurationInput {
+  const padded = digits.padStart(keypadDigitCount, "0");
+  return {
+    hours: padded.slice(0, 2),
+    minutes: padded.slice(2, 4),
+    seconds: padded.slice(4),
+  };
 }
 
-export type LengthFault = "notWhole" | "tooShort" | "tooLong" | "roundsTooLong";
+export type DurationError =
+  "notWhole" | "tooShort" | "tooLong" | "roundsTooLong";
 
-export function lengthFault(seconds: number): LengthFault | null {
+export function validateDuration(seconds: number): DurationError | null {
   if (v.safeParse(Duration, seconds).success) return null;
   if (Number.isNaN(seconds)) return "notWhole";
-  return seconds === 0 ? "tooShort" : "tooLong";
+  return seconds <= 0 ? "tooShort" : "tooLong";
 }
 
-const Typed = v.object({
+const TimerFormValues = v.object({
   ...v.pick(TimerPreset, ["label", "soundId", "vibrate", "groupId"]).entries,
   inRounds: v.boolean(),
-  /** Of the whole timer or, in rounds, of one round's work. */
-  work: Length,
-  rest: Length,
+  /** The total duration or, if `inRounds`, the duration of one work phase. */
+  work: DurationInput,
+  rest: DurationInput,
   count: Rounds.entries.count,
 });
-export type TypedTimer = v.InferInput<typeof Typed>;
+export type TimerFormValues = v.InferInput<typeof TimerFormValues>;
 
-export function roundsOf({
+type DurationFieldName = "work" | "rest" | "count";
+
+export function parseRounds({
   work,
   rest,
   count,
-}: Pick<TypedTimer, "work" | "rest" | "count">): Rounds {
-  return { workSec: secondsOf(work), breakSec: secondsOf(rest), count };
+}: Pick<TimerFormValues, DurationFieldName>): Rounds {
+  return { workSec: parseDuration(work), breakSec: parseDuration(rest), count };
 }
 
-/** The message of an issue with a length is a `LengthFault`. */
+/** The message of each duration issue is a `DurationError`. */
 export const TimerForm = v.pipe(
-  Typed,
+  TimerFormValues,
   v.rawCheck(({ dataset, addIssue }) => {
     if (!dataset.typed) return;
     const input = dataset.value;
-    const rounds = roundsOf(input);
-    const report = (
-      key: "work" | "rest" | "count",
-      message: LengthFault | null,
-    ) => {
-      if (message)
-        addIssue({
-          message,
-          path: [
-            { type: "object", origin: "value", input, key, value: input[key] },
-          ],
-        });
-    };
-    const workFault = lengthFault(rounds.workSec);
-    report("work", workFault);
+    const rounds = parseRounds(input);
+
+    function reportError(key: DurationFieldName, message: DurationError) {
+      addIssue({
+        message,
+        path: [
+          { type: "object", origin: "value", input, key, value: input[key] },
+        ],
+      });
+    }
+
+    const workError = validateDuration(rounds.workSec);
+    if (workError) reportError("work", workError);
     if (!input.inRounds) return;
-    const restFault = lengthFault(rounds.breakSec);
-    report("rest", restFault);
-    if (!workFault && !restFault && lengthFault(roundsSeconds(rounds)))
-      report("count", "roundsTooLong");
+    const breakError = validateDuration(rounds.breakSec);
+    if (breakError) reportError("rest", breakError);
+    if (!workError && !breakError && validateDuration(roundsSeconds(rounds)))
+      reportError("count", "roundsTooLong");
   }),
   v.transform(({ inRounds, work, rest, count, ...fields }) => {
-    const rounds = inRounds ? roundsOf({ work, rest, count }) : null;
+    const rounds = inRounds ? parseRounds({ work, rest, count }) : null;
     return {
       ...fields,
       rounds,
-      durationSec: rounds ? roundsSeconds(rounds) : secondsOf(work),
+      durationSec: rounds ? roundsSeconds(rounds) : parseDuration(work),
     };
   }),
 );
 export type ParsedTimer = v.InferOutput<typeof TimerForm>;
 
-export function typedTimer(
+export function createFormValues(
   timer: TimerFields & Pick<TimerPreset, "groupId">,
-): TypedTimer {
+): TimerFormValues {
   const { label, soundId, vibrate, groupId, rounds, durationSec } = timer;
   return {
     label,
@@ -111,8 +117,8 @@ export function typedTimer(
     vibrate,
     groupId,
     inRounds: rounds !== null,
-    work: lengthOf(rounds?.workSec ?? durationSec),
-    rest: lengthOf(rounds?.breakSec ?? 300),
+    work: splitDuration(rounds?.workSec ?? durationSec),
+    rest: splitDuration(rounds?.breakSec ?? 300),
     count: rounds?.count ?? 4,
   };
 }

@@ -5,27 +5,31 @@ import { Circle } from "react-native-progress";
 import { useColors } from "../../../theme/theme";
 import { usePhase } from "../hooks/usePhase";
 
-interface CountdownRingProps {
+interface CountdownProgressProps {
   countdown: Countdown;
-  /** It will not ring as it stands. */
-  muted: boolean;
+  /** Draws in grey: the countdown is paused or this user has left it. */
+  inactive: boolean;
   size: number;
 }
 
-export function CountdownRing({ countdown, muted, size }: CountdownRingProps) {
+export function CountdownProgress({
+  countdown,
+  inactive,
+  size,
+}: CountdownProgressProps) {
   const colors = useColors();
-  const { share, kind } = usePhase(countdown);
+  const { remainingFraction, kind } = usePhase(countdown);
   const tint = kind === "break" ? colors.good : colors.primary;
   return (
     <View aria-hidden>
       <Circle
         animated={false}
-        progress={share}
+        progress={remainingFraction}
         size={size}
         thickness={5}
         borderWidth={0}
         strokeCap="round"
-        color={muted ? colors.outline : tint}
+        color={inactive ? colors.outline : tint}
         unfilledColor={colors.surfaceVariant}
       />
     </View>

@@ -8,22 +8,22 @@ import { useCore } from "../../../hooks/useCore";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { useRenderAt } from "../hooks/useRenderAt";
-import { roundText } from "../services/wording";
+import { formatRound } from "../services/timerText";
 
-/** Which round it is, in words and as a mark for each. */
-export function RoundTrack({ countdown }: { countdown: Countdown }) {
+/** The current round as text and as one segment per round. Re-renders only when the phase changes. */
+export function RoundProgress({ countdown }: { countdown: Countdown }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { time } = useCore();
   const now = time.nowFor(countdown);
   const phase = phaseOf(countdown, now);
-  const moving = countdown.state === "running" && phase.remainingMs > 0;
+  const advancing = countdown.state === "running" && phase.remainingMs > 0;
   useRenderAt(
     () => time.nowFor(countdown),
-    moving ? now + phase.remainingMs : Infinity,
+    advancing ? now + phase.remainingMs : Infinity,
   );
 
-  function colorOf(round: number) {
+  function getRoundColor(round: number) {
     if (round > phase.round) return colors.surfaceVariant;
     return round === phase.round && phase.kind === "work"
       ? colors.primary
@@ -33,13 +33,16 @@ export function RoundTrack({ countdown }: { countdown: Countdown }) {
   return (
     <View style={styles.rounds}>
       <Text variant="titleSmall" testID="countdown-round">
-        {roundText(t, phase)}
+        {formatRound(t, phase)}
       </Text>
       <View style={styles.track}>
         {Array.from({ length: phase.count }, (_, index) => (
           <View
             key={index}
-            style={[styles.mark, { backgroundColor: colorOf(index + 1) }]}
+            style={[
+              styles.segment,
+              { backgroundColor: getRoundColor(index + 1) },
+            ]}
           />
         ))}
       </View>
@@ -50,5 +53,5 @@ export function RoundTrack({ countdown }: { countdown: Countdown }) {
 const styles = StyleSheet.create({
   rounds: { gap: spacing.sm },
   track: { flexDirection: "row", gap: spacing.xs },
-  mark: { flex: 1, height: 5, borderRadius: radius.pill },
+  segment: { flex: 1, height: 5, borderRadius: radius.pill },
 });

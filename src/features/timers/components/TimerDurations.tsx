@@ -7,22 +7,22 @@ import { Section } from "../../../components/Section";
 import { SliderRow } from "../../../components/SliderRow";
 import { useFormat } from "../../../hooks/useFormat";
 import {
-  lengthFault,
   type ParsedTimer,
-  roundsOf,
-  type TypedTimer,
+  parseRounds,
+  type TimerFormValues,
+  validateDuration,
 } from "../services/timerForm";
-import { FaultText } from "./FaultText";
-import { LengthField } from "./LengthField";
+import { DurationErrorText } from "./DurationErrorText";
+import { DurationField } from "./DurationField";
 
-interface TimerLengthsProps {
-  control: Control<TypedTimer, unknown, ParsedTimer>;
+interface TimerDurationsProps {
+  control: Control<TimerFormValues, unknown, ParsedTimer>;
   onChanged(): void;
   disabled: boolean;
 }
 
-/** One length or, in rounds, the work, the break and how many. */
-export function TimerLengths(props: TimerLengthsProps) {
+/** The duration field or, with rounds enabled, the work duration, break duration and round count. */
+export function TimerDurations(props: TimerDurationsProps) {
   const { control, onChanged, disabled } = props;
   const { t } = useTranslation();
   const format = useFormat();
@@ -30,33 +30,33 @@ export function TimerLengths(props: TimerLengthsProps) {
   const count = useController({ control, name: "count" });
   const [work, rest] = useWatch({ control, name: ["work", "rest"] });
 
-  function describe(rounds: number) {
-    const total = roundsSeconds(roundsOf({ work, rest, count: rounds }));
-    const many = t("timers.rounds.many", { rounds });
-    return lengthFault(total)
-      ? many
-      : `${many} · ${t("timers.rounds.inAll", { length: format.duration(total) })}`;
+  function describeRoundCount(rounds: number) {
+    const totalSec = roundsSeconds(parseRounds({ work, rest, count: rounds }));
+    const countText = t("timers.rounds.many", { rounds });
+    return validateDuration(totalSec)
+      ? countText
+      : `${countText} · ${t("timers.rounds.inAll", { length: format.duration(totalSec) })}`;
   }
 
   return (
     <>
-      <LengthField
+      <DurationField
         {...props}
         name="work"
         title={t(inRounds.value ? "timers.rounds.work" : "timers.edit.length")}
       />
       {inRounds.value && (
-        <LengthField {...props} name="rest" title={t("timers.rounds.rest")} />
+        <DurationField {...props} name="rest" title={t("timers.rounds.rest")} />
       )}
-      {count.fieldState.error && <FaultText fault="roundsTooLong" />}
+      {count.fieldState.error && <DurationErrorText error="roundsTooLong" />}
       <Section>
         <SwitchRow
           title={t("timers.rounds.title")}
           description={t("timers.rounds.about")}
           icon="repeat"
           checked={inRounds.value}
-          onChange={(on) => {
-            inRounds.onChange(on);
+          onChange={(checked) => {
+            inRounds.onChange(checked);
             onChanged();
           }}
           disabled={disabled}
@@ -69,7 +69,7 @@ export function TimerLengths(props: TimerLengthsProps) {
             value={count.field.value}
             min={2}
             max={limits.rounds}
-            describe={describe}
+            describe={describeRoundCount}
             onChange={(rounds) => {
               count.field.onChange(rounds);
               onChanged();

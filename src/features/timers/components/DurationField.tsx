@@ -9,57 +9,57 @@ import { fontFamily } from "../../../theme/fonts";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import {
-  type LengthFault,
-  lengthUnits,
+  type DurationError,
+  durationUnits,
   type ParsedTimer,
-  type TypedTimer,
+  type TimerFormValues,
 } from "../services/timerForm";
-import { FaultText } from "./FaultText";
+import { DurationErrorText } from "./DurationErrorText";
 
-interface LengthFieldProps {
-  control: Control<TypedTimer, unknown, ParsedTimer>;
+interface DurationFieldProps {
+  control: Control<TimerFormValues, unknown, ParsedTimer>;
   name: "work" | "rest";
   title: string;
   onChanged(): void;
   disabled: boolean;
 }
 
-/** Hours, minutes and seconds, each in a box of its own. */
-export function LengthField({
+/** Three numeric inputs, for hours, minutes and seconds, bound to the form field `name`. */
+export function DurationField({
   control,
   name,
   title,
   onChanged,
   disabled,
-}: LengthFieldProps) {
+}: DurationFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { field, fieldState } = useController({ control, name });
-  const [focused, setFocused] = useState<string | null>(null);
-  const fault = fieldState.error?.message as LengthFault | undefined;
-  const edge = fault ? colors.error : colors.outlineVariant;
+  const [focusedUnit, setFocusedUnit] = useState<string | null>(null);
+  const error = fieldState.error?.message as DurationError | undefined;
+  const idleBorderColor = error ? colors.error : colors.outlineVariant;
 
   return (
     <View style={styles.field}>
       <SectionTitle>{title}</SectionTitle>
       <View style={styles.parts}>
-        {lengthUnits.map((unit) => (
+        {durationUnits.map((unit) => (
           <View key={unit} style={styles.part}>
             <TextInput
               ref={unit === "minutes" ? field.ref : undefined}
               aria-label={`${title}, ${t(`timers.units.long.${unit}`)}`}
               value={field.value[unit]}
-              onChangeText={(typed) => {
-                field.onChange({ ...field.value, [unit]: typed });
+              onChangeText={(text) => {
+                field.onChange({ ...field.value, [unit]: text });
                 onChanged();
               }}
-              onFocus={() => setFocused(unit)}
-              onBlur={() => setFocused(null)}
+              onFocus={() => setFocusedUnit(unit)}
+              onBlur={() => setFocusedUnit(null)}
               readOnly={disabled}
               inputMode="numeric"
               selectTextOnFocus
               allowFontScaling={false}
-              placeholder={focused === unit ? "" : "0"}
+              placeholder={focusedUnit === unit ? "" : "0"}
               placeholderTextColor={colors.outline}
               cursorColor={colors.primary}
               style={[
@@ -68,7 +68,9 @@ export function LengthField({
                   color: disabled ? colors.onSurfaceVariant : colors.onSurface,
                   backgroundColor: colors.surface,
                   borderColor:
-                    focused === unit && !fault ? colors.primary : edge,
+                    focusedUnit === unit && !error
+                      ? colors.primary
+                      : idleBorderColor,
                 },
               ]}
               testID={`timer-${name}-${unit}`}
@@ -83,7 +85,7 @@ export function LengthField({
           </View>
         ))}
       </View>
-      {fault && <FaultText fault={fault} />}
+      {error && <DurationErrorText error={error} />}
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
 import { useColors } from "../../../theme/theme";
-import type { LengthFault } from "../services/timerForm";
+import type { DurationError } from "../services/timerForm";
 
-export function FaultText({ fault }: { fault: LengthFault }) {
+export function DurationErrorText({ error }: { error: DurationError }) {
   const { t } = useTranslation();
   return (
     <Text
@@ -14,7 +14,7 @@ export function FaultText({ fault }: { fault: LengthFault }) {
       variant="bodyMedium"
       style={[styles.text, { color: useColors().error }]}
     >
-      {t(`timers.faults.${fault}`)}
+      {t(`timers.errors.${error}`)}
     </Text>
   );
 }

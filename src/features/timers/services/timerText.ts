@@ -7,8 +7,12 @@ import type { PersonalCountdown } from "../../../models/Countdown";
 
 type Timer = TimerFields & Pick<PersonalCountdown, "began">;
 
-/** Its label or, without one, "5 min timer". */
-export function timerTitle(t: TFunction, format: Format, timer: Timer): string {
+/** `timer.label`, or a default such as "5 min timer" if it is empty. */
+export function formatTimerTitle(
+  t: TFunction,
+  format: Format,
+  timer: Timer,
+): string {
   if (timer.label) return timer.label;
   if (timer.rounds) return t("timers.rounds.title");
   return t("timers.untitled", {
@@ -17,7 +21,7 @@ export function timerTitle(t: TFunction, format: Format, timer: Timer): string {
 }
 
 /** "5 min", or "4 × 25 min, 5 min breaks". */
-export function lengthText(
+export function formatTimerDuration(
   t: TFunction,
   format: Format,
   { rounds, durationSec }: Timer,
@@ -32,6 +36,9 @@ export function lengthText(
 }
 
 /** "Round 2 of 4", or "Break after round 2 of 4". */
-export function roundText(t: TFunction, { kind, round, count }: Phase): string {
+export function formatRound(
+  t: TFunction,
+  { kind, round, count }: Phase,
+): string {
   return t(`timers.rounds.now.${kind}`, { round, total: count });
 }

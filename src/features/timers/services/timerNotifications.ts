@@ -7,7 +7,7 @@ import {
 import * as v from "valibot";
 
 import type { Core } from "../../../core/core";
-import { keepShown } from "../../../core/keepShown";
+import { maintainNotifications } from "../../../core/maintainNotifications";
 import type { LocalNotification } from "../../../core/platform/notifications";
 import { phaseOf } from "../../../core/ringing/phases";
 import { hasLeft } from "../../../core/ringing/selectors";
@@ -17,17 +17,17 @@ import { localTime } from "../../../core/time/zones";
 import { tabLink } from "../../../models/routes";
 import type { State } from "../../../models/State";
 import { changeTimer, isReset } from "./countdowns";
-import { roundText, timerTitle } from "./wording";
+import { formatRound, formatTimerTitle } from "./timerText";
 
-const prefix = "timer/";
+const idPrefix = "timer/";
 
-function buttonsFor(
+function selectActions(
   state: State,
   countdown: Countdown,
 ): (CountdownAction | "leave")[] {
   const { groupId, startedBy } = countdown;
   if (!mayManageIn(state, groupId, startedBy)) return ["leave"];
-  // Cancelling for a whole group asks first, which a notification cannot.
+  // Cancelling a group countdown needs a confirmation dialog, which a notification cannot show.
   return [
     countdown.state === "paused" ? "resume" : "pause",
     "extend",
@@ -35,7 +35,17 @@ function buttonsFor(
   ];
 }
 
-function notificationFor(
+function needsNotification(
+  { time }: Core,
+  state: State,
+  countdown: Countdown,
+): boolean {
+  if (!isLive(countdown, time.nowFor(countdown))) return false;
+  if (!countdown.groupId) return !isReset(countdown);
+  return state.settings.notifyCountdown && !hasLeft(state, countdown.id);
+}
+
+function buildNotification(
   { i18n: { t }, time, services }: Core,
   state: State,
   countdown: Countdown,
@@ -43,67 +53,62 @@ function notificationFor(
   const format = createFormat(t, uses24h(state));
   const now = time.nowFor(countdown);
   const phase = phaseOf(countdown, now);
-  const running = countdown.state === "running";
-  const end = localTime(
+  const isRunning = countdown.state === "running";
+  const endTime = localTime(
     time.wallFor(countdown, endsAt(countdown)),
     state.live.zone,
   );
-  const facts = [
+  const details = [
     countdown.groupId && state.groups[countdown.groupId]?.group.name,
-    // iOS does not wake the app between rounds, so there the round would go stale.
-    countdown.rounds && services.device.os === "android" && roundText(t, phase),
-    running
-      ? t("timers.endsAt", { time: format.time(end) })
+    // iOS does not wake the app between phases, so the round text would become stale.
+    countdown.rounds &&
+      services.device.os === "android" &&
+      formatRound(t, phase),
+    isRunning
+      ? t("timers.endsAt", { time: format.time(endTime) })
       : t("timers.pausedAt", {
           left: formatDigits(Math.ceil(phase.remainingMs / 1000)),
         }),
   ];
   return {
-    id: prefix + countdown.id,
-    target: prefix + countdown.id,
+    id: idPrefix + countdown.id,
+    target: idPrefix + countdown.id,
     category: "running",
-    title: timerTitle(t, format, countdown),
-    body: facts.filter(Boolean).join(" · "),
+    title: formatTimerTitle(t, format, countdown),
+    body: details.filter(Boolean).join(" · "),
     link: tabLink("Timers"),
-    buttons: buttonsFor(state, countdown).map((id) => ({
+    buttons: selectActions(state, countdown).map((id) => ({
       id,
       title: t(`timers.actions.${id}`),
     })),
-    ongoing: running,
-    ...(running && {
-      ticker: {
-        direction: "down",
-        at: time.wallFor(countdown, now + phase.remainingMs),
-      },
-    }),
+    ongoing: isRunning,
+    ticker: isRunning
+      ? {
+          direction: "down",
+          at: time.wallFor(countdown, now + phase.remainingMs),
+        }
+      : undefined,
   };
 }
 
-/** Keeps a notification for each timer that runs or is paused, and obeys its buttons. */
-export function followTimers(core: Core): void {
-  keepShown(core, prefix, {
-    watch: (state) => [
+/** Shows a notification for each running or paused countdown, and handles its actions. */
+export function maintainTimerNotifications(core: Core): void {
+  maintainNotifications(core, {
+    idPrefix,
+    selectInputs: (state) => [
       countdownsOf(state),
       state.ledger.countdowns,
       state.groups,
     ],
-    wanted: (state) =>
+    buildNotifications: (state) =>
       Object.values(countdownsOf(state))
-        .filter(
-          (countdown) =>
-            isLive(countdown, core.time.nowFor(countdown)) &&
-            !isReset(countdown),
-        )
-        .filter(
-          ({ id, groupId }) =>
-            !groupId || (state.settings.notifyCountdown && !hasLeft(state, id)),
-        )
-        .map((countdown) => notificationFor(core, state, countdown)),
+        .filter((countdown) => needsNotification(core, state, countdown))
+        .map((countdown) => buildNotification(core, state, countdown)),
   });
 
   core.on(async (event) => {
-    if (event.type !== "action" || !event.target.startsWith(prefix)) return;
-    const id = event.target.slice(prefix.length);
+    if (event.type !== "action" || !event.target.startsWith(idPrefix)) return;
+    const id = event.target.slice(idPrefix.length);
     if (event.action === "leave") await core.ringing.leaveCountdown(id);
     else if (v.is(CountdownAction, event.action))
       await changeTimer(core, id, event.action);

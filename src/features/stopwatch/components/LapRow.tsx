@@ -1,0 +1,138 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { Digits } from "../../../components/Digits";
+import { QuietText } from "../../../components/QuietText";
+import { radius, spacing, touchSize } from "../../../theme/spacing";
+import { useColors } from "../../../theme/theme";
+import { hundredthsIntervalMs, useElapsedMs } from "../hooks/useElapsedMs";
+import { formatLap, formatStopwatchTime, type Lap } from "../services/laps";
+
+const fontSize = 17;
+
+export function LapColumnTitles() {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.titles}>
+      <QuietText style={styles.numberCell}>
+        {t("stopwatch.columns.lap")}
+      </QuietText>
+      <QuietText style={styles.timeCell}>
+        {t("stopwatch.columns.split")}
+      </QuietText>
+      <QuietText style={styles.timeCell}>
+        {t("stopwatch.columns.total")}
+      </QuietText>
+    </View>
+  );
+}
+
+function LapTimes({
+  splitMs,
+  totalMs,
+  color,
+}: Pick<Lap, "splitMs" | "totalMs"> & { color?: string }) {
+  const colors = useColors();
+  return (
+    <>
+      <Digits
+        size={fontSize}
+        weight="medium"
+        color={color}
+        style={styles.timeCell}
+        testID="lap-split"
+      >
+        {formatStopwatchTime(splitMs)}
+      </Digits>
+      <Digits
+        size={fontSize}
+        color={colors.onSurfaceVariant}
+        style={styles.timeCell}
+        testID="lap-total"
+      >
+        {formatStopwatchTime(totalMs)}
+      </Digits>
+    </>
+  );
+}
+
+function CurrentLapTimes({ startMs }: { startMs: number }) {
+  const totalMs = useElapsedMs(hundredthsIntervalMs);
+  return (
+    <LapTimes splitMs={Math.max(0, totalMs - startMs)} totalMs={totalMs} />
+  );
+}
+
+/** The lap in progress, which follows `previousLap`. */
+export function CurrentLapRow({ previousLap }: { previousLap: Lap }) {
+  const colors = useColors();
+  return (
+    <View
+      accessible
+      style={[styles.row, { backgroundColor: colors.secondaryContainer }]}
+      testID="current-lap"
+    >
+      <View style={styles.numberCell}>
+        <Digits size={fontSize}>{String(previousLap.number + 1)}</Digits>
+      </View>
+      <CurrentLapTimes startMs={previousLap.totalMs} />
+    </View>
+  );
+}
+
+export const LapRow = memo(function CompletedLapRow(lap: Lap) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { number, splitMs, totalMs, rank } = lap;
+  const color = rank
+    ? { fastest: colors.good, slowest: colors.error }[rank]
+    : undefined;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={formatLap(t, lap)}
+      style={[styles.row, { backgroundColor: colors.surface }]}
+      testID="lap"
+    >
+      <View style={styles.numberCell}>
+        <Digits size={fontSize}>{String(number)}</Digits>
+        {rank && (
+          <Text variant="labelMedium" style={{ color }}>
+            {t(`stopwatch.ranks.${rank}`)}
+          </Text>
+        )}
+      </View>
+      <LapTimes splitMs={splitMs} totalMs={totalMs} color={color} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  titles: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingHorizontal: spacing.base,
+    paddingBottom: spacing.xs,
+  },
+  row: {
+    minHeight: touchSize,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.md,
+  },
+  numberCell: {
+    minWidth: "28%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  timeCell: { flexGrow: 1, minWidth: "35%", textAlign: "right" },
+});
