@@ -16,8 +16,8 @@ interface Surroundings {
 
 type Slot = PhoneData["entries"][string];
 
-/** How long Android's backstop waits for the app to claim a ring. */
-export const backstopDelayMs = 20_000;
+/** How long Android's backstop waits for the app to claim a ring: `CLAIM_WAIT_MS` in BackstopService.kt. */
+const backstopDelayMs = 10_000;
 
 /** The OS's list of entries, and what it does when one is due. */
 export function createAlarmService(
@@ -28,7 +28,7 @@ export function createAlarmService(
   const unclaimed = new Map<string, () => void>();
 
   function traits(): SchedulerTraits {
-    if (data.model === "android") return { cap: cap ?? 200, rungBy: "app" };
+    if (data.model === "android") return { cap: cap ?? 50, rungBy: "app" };
     return {
       cap: cap ?? 64,
       rungBy:
@@ -44,19 +44,18 @@ export function createAlarmService(
   }
 
   /** Before the first unlock only the backstop acts. Notifee's entries wait, and then fire however stale. */
-  function isWaiting({ entry, armed, sounded }: Slot) {
+  function isWaiting({ entry, armed, sounded, isNativeSnooze }: Slot) {
     if (!armed) return false;
-    if (data.model !== "android") return !sounded;
+    if (data.model !== "android" || isNativeSnooze) return !sounded;
     return data.power === "on" || (entry.kind === "ring" && !sounded);
   }
 
-  function fire(slot: Slot) {
-    const { entry, sounded } = slot;
+  function fireEntry(slot: Slot) {
+    const { entry, sounded, isNativeSnooze } = slot;
     const { rungBy } = traits();
-    if (
-      entry.kind === "ring" &&
-      (rungBy === "system" || (rungBy === "app" && data.power === "locked"))
-    ) {
+    const isBackstopOnly =
+      rungBy === "app" && (data.power === "locked" || isNativeSnooze);
+    if (entry.kind === "ring" && (rungBy === "system" || isBackstopOnly)) {
       slot.sounded = true;
       return ringer.start(entry, rungBy === "app" ? "backstop" : "system");
     }
@@ -86,7 +85,7 @@ export function createAlarmService(
     const due = Object.values(data.entries).filter(
       (slot) => isWaiting(slot) && slot.entry.at <= wall(),
     );
-    due.sort((a, b) => a.entry.at - b.entry.at).forEach(fire);
+    due.sort((a, b) => a.entry.at - b.entry.at).forEach(fireEntry);
     review();
   }
 
@@ -132,7 +131,11 @@ export function createAlarmService(
     },
     async claim(id) {
       standDown(id);
-      if (data.model === "android") ringer.end(id);
+      if (data.model !== "android") return;
+      ringer.end(id);
+      const slot = data.entries[id];
+      if (slot?.isNativeSnooze && slot.entry.at <= wall())
+        delete data.entries[id];
     },
     records: async () => [...data.records],
     async forgetRecords(ids) {

@@ -31,10 +31,16 @@ export interface PhoneData {
   storage: Record<string, string>;
   keystore: Credentials | null;
   files: Record<string, Uint8Array>;
-  /** `sounded` marks one that native code has rung. */
   entries: Record<
     string,
-    { entry: ScheduleEntry; armed: boolean; sounded: boolean }
+    {
+      entry: ScheduleEntry;
+      armed: boolean;
+      /** Native code has rung it. */
+      sounded: boolean;
+      /** Native code scheduled it, so it sends no "fired" event. */
+      isNativeSnooze?: boolean;
+    }
   >;
   records: RingRecord[];
   notifications: Record<string, LocalNotification>;

@@ -1,5 +1,6 @@
 import type { SystemEvent } from "../../src/core/platform/events";
 import type { RingEntry, RingRecord } from "../../src/core/platform/scheduler";
+import { lateLimitMs } from "../../src/core/ringing/rules";
 import { defaultSound } from "../../src/models/Sound";
 import type { Hardware, Ring } from "./hardware";
 import type { Speaker } from "./speaker";
@@ -37,8 +38,10 @@ export function createNativeRinger(
     showing.delete(id);
   }
 
-  function start(entry: RingEntry, by: Ringer) {
+  function start(entry: RingEntry, by: Ringer): void {
     const { alert } = entry;
+    if (by === "backstop" && wall() - entry.at >= lateLimitMs)
+      return settle(entry, "missed");
     const usable =
       by !== "backstop" &&
       ("builtin" in alert.sound || speaker.canPlay(alert.sound.path));
@@ -80,7 +83,10 @@ export function createNativeRinger(
 
     rings.push(ring);
     showing.set(entry.id, { entry, ring, silence });
-    if (by === "backstop") record(entry, "sounded");
+    if (by === "backstop") {
+      record(entry, "sounded");
+      send({ type: "changed" });
+    }
   }
 
   function settle(entry: RingEntry, outcome: RingRecord["outcome"]) {
@@ -95,8 +101,9 @@ export function createNativeRinger(
         entry: { ...entry, alert, at: wall() + alert.snoozeMin * 60_000 },
         armed: true,
         sounded: false,
+        isNativeSnooze: true,
       };
-    } else if (data.model === "ios") {
+    } else if (data.model === "ios" || data.entries[entry.id]?.isNativeSnooze) {
       delete data.entries[entry.id];
     }
     send({ type: "changed" });

@@ -5,6 +5,7 @@ import {
   choose,
   dismissEverything,
   once,
+  outcomes,
   rang,
   until,
   withAlarm,
@@ -199,6 +200,17 @@ describe("Android's backstop", () => {
     await act(phone, "unlock");
     await until(phone, "09:00");
     expect([rang(phone), phone.data.records]).toEqual([["07:00"], []]);
+  });
+
+  it("reports a ring that was too late to sound as missed while the phone was off", async () => {
+    const { phone } = await withAlarm();
+    phone.powerOff();
+    await until(phone, "07:40");
+    await act(phone, "powerOn", { locked: true });
+    await until(phone, "07:41");
+    await act(phone, "unlock");
+    await act(phone, "open");
+    expect([rang(phone), outcomes(phone)]).toEqual([[], ["phoneOff"]]);
   });
 
   it("hands a ring over to the app at the unlock", async () => {

@@ -27,6 +27,8 @@ function takeRecord(turn: Turn, record: Moment["records"][number]) {
       ? known
       : { ...described, orphan: turn.isUnread(described.sourceId) };
 
+  // The backstop also records "missed" for a ring that was too late to sound. `advanceRings` determines that outcome.
+  if (record.outcome === "missed" && ring.soundedAt === null) return;
   if (record.outcome === "stopped") {
     const onlyMe = turn.rungBy !== "app";
     ring = reduce(ring, { type: "answer", outcome: "dismissed", onlyMe, at });
