@@ -1,7 +1,8 @@
 import * as v from "valibot";
 
 import { type Alarm, wallTimeOf } from "./alarm.ts";
-import { Counter, Id, Instant, WallTime } from "./fields.ts";
+import { Counter, Id, Instant, WallTime, ZoneId } from "./fields.ts";
+import type { AlarmResponse } from "./response.ts";
 
 /** It carries the words that its sentence needs, so it reads after its target is gone. */
 export const ActivityEvent = v.object({
@@ -30,6 +31,8 @@ export const ActivityEvent = v.object({
     /** The target's label or name at the time. */
     label: v.optional(v.string()),
     time: v.optional(WallTime),
+    /** The zone of `time`, present when the alarm's `zoneMode` was "group". */
+    zone: v.optional(ZoneId),
     /** Present when an edit moved the alarm. */
     formerTime: v.optional(WallTime),
     /** Present when an edit switched it on or off for everyone. */
@@ -52,7 +55,21 @@ export function alarmDetail(
   return {
     label: alarm.label,
     time,
+    ...(alarm.zoneMode === "group" &&
+      alarm.groupZone && { zone: alarm.groupZone }),
     ...(formerTime !== time && { formerTime }),
     ...(former.enabled !== alarm.enabled && { enabled: alarm.enabled }),
+  };
+}
+
+/** The detail of the "answered" event for a Dismiss or an "I'm up". */
+export function getAnswerDetail(
+  alarm: Alarm,
+  { wallTime, action }: AlarmResponse,
+): ActivityEvent["detail"] {
+  return {
+    ...alarmDetail(alarm),
+    time: wallTime,
+    action: action === "up" ? "up" : "dismissed",
   };
 }

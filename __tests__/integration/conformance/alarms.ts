@@ -29,6 +29,20 @@ export function alarms(world) {
     );
   });
 
+  test("the events of a group-zone alarm carry its zone", async () => {
+    const { owner } = await world.group();
+    const alarm = await owner.putAlarm({
+      zoneMode: "group",
+      groupZone: "Asia/Tokyo",
+    });
+    await owner.answer(alarm, "up");
+    await owner.ask("deleteAlarm", { id: alarm.id, expectedVersion: 1 });
+    const zones = (await owner.events())
+      .filter(({ targetId }) => targetId === alarm.id)
+      .map(({ detail }) => detail.zone);
+    assert.deepEqual(zones, Array(3).fill("Asia/Tokyo"));
+  });
+
   test("an alarm is for members alone, and nobody else's answer stops it", async () => {
     const { owner, member } = await world.group();
     const alarm = await owner.putAlarm({

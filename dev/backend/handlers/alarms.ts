@@ -1,6 +1,7 @@
 import {
   alarmDetail,
   choiceId,
+  getAnswerDetail,
   isAnswer,
   isFor,
   limits,
@@ -66,21 +67,14 @@ export const alarmHandlers = {
     }
     const onlyMe = fields.onlyMe || !isFor(alarm, member.id);
     const response = responseOf({ ...fields, onlyMe }, member.id);
-    const held = stored.responses[response.id];
-    if (held && !supersedes(response, held)) return held;
+    const current = stored.responses[response.id];
+    if (current && !supersedes(response, current)) return current;
     const answer = isAnswer(response) ? response : undefined;
     const change = revise(context, stored, { answer });
-    if (answer && answer.action !== held?.action) {
-      change.announce(
-        "answered",
-        alarm.id,
-        {
-          label: alarm.label,
-          time: answer.wallTime,
-          action: answer.action === "up" ? "up" : "dismissed",
-        },
-        { at: Math.min(answer.at, context.now()) },
-      );
+    if (answer && answer.action !== current?.action) {
+      change.announce("answered", alarm.id, getAnswerDetail(alarm, answer), {
+        at: Math.min(answer.at, context.now()),
+      });
     }
     return change.put("responses", response);
   },
@@ -89,8 +83,8 @@ export const alarmHandlers = {
     const { stored } = asMember(context, groupId);
     const { profileId, deviceId } = context.session;
     const id = reportId(profileId, deviceId);
-    const held = stored.reports[id];
-    if (held && isEqual(held, { ...held, ...fields })) return held;
+    const current = stored.reports[id];
+    if (current && isEqual(current, { ...current, ...fields })) return current;
     return revise(context, stored).put("reports", {
       ...fields,
       id,

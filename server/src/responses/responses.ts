@@ -1,4 +1,5 @@
 import {
+  getAnswerDetail,
   isAnswer,
   isFor,
   limits,
@@ -22,20 +23,16 @@ export const responseHandlers = {
 
     const onlyMe = input.onlyMe || !isFor(alarm, caller.profileId);
     const response = responseOf({ ...input, onlyMe }, caller.profileId);
-    const held = await edit.find("responses", response.id);
-    if (held && !supersedes(response, held)) return held;
+    const current = await edit.find("responses", response.id);
+    if (current && !supersedes(response, current)) return current;
 
     edit.put("responses", response);
     if (!isAnswer(response)) return response;
     edit.push = response;
-    if (held?.action !== response.action) {
-      const action = response.action === "up" ? "up" : "dismissed";
-      edit.log(
-        "answered",
-        alarm.id,
-        { label: alarm.label, time: response.wallTime, action },
-        { at: Math.min(response.at, now) },
-      );
+    if (current?.action !== response.action) {
+      edit.log("answered", alarm.id, getAnswerDetail(alarm, response), {
+        at: Math.min(response.at, now),
+      });
     }
     return response;
   }),
