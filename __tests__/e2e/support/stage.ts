@@ -22,6 +22,8 @@ function asPhone(page: Page) {
     async pick(value: string) {
       await page.getByTestId("system-picker").fill(value);
       await page.getByTestId("system-confirm").click();
+      // The page is inert until the modal picker closes, so text filled in before then is lost.
+      await page.getByTestId("system-picker").waitFor({ state: "detached" });
     },
     /** The volume, from 0 to 100, of each sound that the browser is really playing. */
     audible: () =>
