@@ -38,11 +38,12 @@ function bindToBaseRow(state: State, entry: OutboxEntry): OutboxEntry {
   const queuedVersion = versionIn(groupsOf(state)[groupId], write);
   if (queuedVersion > confirmedVersion) {
     const input = { ...write.input, expectedVersion: queuedVersion };
+    const expectedUpdatedBy = state.profile?.id;
     return {
       ...entry,
       write: { ...write, input } as Write,
       follows: true,
-      precondition: { expectedUpdatedBy: state.profile?.id },
+      precondition: expectedUpdatedBy ? { expectedUpdatedBy } : undefined,
     };
   }
   return confirmedRow && "updatedAt" in confirmedRow
