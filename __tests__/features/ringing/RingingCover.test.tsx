@@ -45,6 +45,17 @@ test("a ring dismisses the keyboard", async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
+test("a keystroke that lands on a ring which has just appeared does not answer it", async () => {
+  const phone = await openPhoneWithAlarm();
+  const app = await renderPhone(phone);
+  jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+  await app.advanceTo("06:01");
+
+  await app.press("ring-dismiss");
+
+  expect(phone.sounding()).toHaveLength(1);
+});
+
 test("a ring closes the system's time picker", async () => {
   const phone = await openPhoneWithAlarm();
   const app = await renderPhone(phone);

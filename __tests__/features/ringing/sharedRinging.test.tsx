@@ -107,7 +107,7 @@ describe('a "together" alarm', () => {
   test("keeps the notice when the answer times out unread", async () => {
     const { app, ben } = await renderAnsweredByAnna();
 
-    await app.advance(30_000);
+    await app.advance(60_000);
 
     expect(screen.queryByTestId("remote-answer")).not.toBeOnTheScreen();
     expect(noticesOn(ben, "answeredByOther")).toHaveLength(1);

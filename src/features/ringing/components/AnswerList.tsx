@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
@@ -16,7 +17,7 @@ import {
   selectAnswers,
 } from "../services/answers";
 
-function AnswerChip({ answer }: { answer: MemberAnswer }) {
+const AnswerChip = memo(function AnswerChip(answer: MemberAnswer) {
   const { t } = useTranslation();
   const { icon, color } =
     statusStyles[answer.action === "up" ? "up" : "stopped"];
@@ -35,7 +36,7 @@ function AnswerChip({ answer }: { answer: MemberAnswer }) {
       <Icon source={icon} size={18} color={darkColors[color]} />
     </View>
   );
-}
+});
 
 /** The members who have already answered a shared alarm's occurrence. */
 export function AnswerList({ ring }: { ring: Occurrence }) {
@@ -49,7 +50,7 @@ export function AnswerList({ ring }: { ring: Occurrence }) {
       </QuietText>
       <View role="list" style={styles.list}>
         {answers.map((answer) => (
-          <AnswerChip key={answer.profileId} answer={answer} />
+          <AnswerChip key={answer.profileId} {...answer} />
         ))}
       </View>
     </>

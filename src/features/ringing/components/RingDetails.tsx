@@ -14,6 +14,8 @@ import { formatRingStatus } from "../services/ringStatus";
 import { AnswerList } from "./AnswerList";
 import { RingDigits } from "./RingDigits";
 
+const maxHeadlineLength = 20;
+
 export function RingDetails({ ring }: { ring: Occurrence }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -34,7 +36,9 @@ export function RingDetails({ ring }: { ring: Occurrence }) {
       <RingDigits ring={ring} />
       <Text
         role="heading"
-        variant="headlineSmall"
+        variant={
+          title.length > maxHeadlineLength ? "titleLarge" : "headlineMedium"
+        }
         style={styles.text}
         testID="ring-title"
       >

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     gap: spacing.base,
     padding: spacing.base,
   },
-  footer: { flexGrow: 0, flexShrink: 0, minHeight: "42%", maxHeight: "70%" },
+  footer: { flexGrow: 0, flexShrink: 0, minHeight: "42%", maxHeight: "75%" },
   actions: {
     ...column,
     maxWidth: 480,

@@ -19,7 +19,7 @@ interface RemoteAnswerScreenProps {
 }
 
 /** Counted from the end of the ring. After this timeout, the notice on the Alarms tab remains. */
-const autoCloseMs = 30_000;
+const autoCloseMs = 60_000;
 
 /** Follows the ringing screen when another member's answer ended a "together" alarm. */
 export function RemoteAnswerScreen({

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { useCore } from "../../../hooks/useCore";
 import type { Occurrence } from "../../../models/Ledger";
@@ -7,21 +8,26 @@ import { RingDetails } from "../components/RingDetails";
 import { RingLayout } from "../components/RingLayout";
 import { RingSelector } from "../components/RingSelector";
 
-/** How long the buttons are disabled after the selected ring ends, so that a double tap cannot answer the next one. */
+/**
+ * How long the buttons stay disabled when they appear under a finger that may still be tapping:
+ * after the previous ring was answered, or in place of the keyboard.
+ */
 const tapGuardMs = 600;
 
 /** `rings` holds everything that is ringing, oldest first. */
 export function RingingScreen({ rings }: { rings: Occurrence[] }) {
   const { ringing, services } = useCore();
-  const [selectedId, setSelectedId] = useState(rings[0]?.id);
+  const [selectedId, setSelectedId] = useState(
+    Keyboard.isVisible() ? undefined : rings[0]?.id,
+  );
   const ring = rings.find(({ id }) => id === selectedId) ?? rings[0];
   const displayedId = ring?.id;
-  const isSwitching = displayedId !== selectedId;
+  const isTapGuardActive = displayedId !== selectedId;
 
   useEffect(() => {
-    if (!isSwitching) return undefined;
+    if (!isTapGuardActive) return undefined;
     return services.clock.after(tapGuardMs, () => setSelectedId(displayedId));
-  }, [services, isSwitching, displayedId]);
+  }, [services, isTapGuardActive, displayedId]);
 
   if (!ring) return null;
   return (
@@ -29,7 +35,7 @@ export function RingingScreen({ rings }: { rings: Occurrence[] }) {
       actions={
         <RingActions
           ring={ring}
-          disabled={isSwitching}
+          disabled={isTapGuardActive}
           onAnswer={(action) => ringing.answer(ring.id, action)}
         />
       }

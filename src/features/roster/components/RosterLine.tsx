@@ -28,7 +28,7 @@ export function RosterLine({ alarmId }: { alarmId: string }) {
   return (
     <Pressable
       role="button"
-      aria-label={t("roster.open", { summary })}
+      accessibilityLabel={t("roster.open", { summary })}
       onPress={() => navigation.navigate("Roster", { alarmId })}
       style={({ pressed }) =>
         pressed && { backgroundColor: colors.surfaceVariant }

@@ -1,28 +1,30 @@
+import isEqual from "fast-deep-equal";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { QuietText } from "../../../components/QuietText";
 import { spacing } from "../../../theme/spacing";
-import type { Wording } from "../../alarms/services/wording";
+import { useWording } from "../../alarms/hooks/useWording";
 import type { RosterEntry } from "../services/entry";
 import { formatEntryDetails } from "../services/formatRoster";
 import type { RosterView } from "../services/roster";
 import { StatusLabel } from "./StatusLabel";
 
 interface RosterRowProps {
-  wording: Wording;
   entry: RosterEntry;
   view: RosterView;
   isOwnProfile: boolean;
 }
 
-export function RosterRow({
-  wording,
+// Each response rebuilds every `entry`, so the props are compared by value.
+export const RosterRow = memo(function RosterRow({
   entry,
   view,
   isOwnProfile,
 }: RosterRowProps) {
+  const wording = useWording();
   const { t } = wording;
   const { member, status } = entry;
   const name = member.displayName;
@@ -41,7 +43,7 @@ export function RosterRow({
       </View>
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {

@@ -38,7 +38,6 @@ export function RosterScreen({ route }: ScreenProps<"Roster">) {
   const rows = entries.map((entry) => (
     <RosterRow
       key={entry.member.id}
-      wording={wording}
       entry={entry}
       view={view}
       isOwnProfile={entry.member.id === profileId}

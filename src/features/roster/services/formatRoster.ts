@@ -30,7 +30,7 @@ function formatEntryTime(
   });
 }
 
-/** "Alarm volume is 0 · Checked: Today 21:40" */
+/** The reason and the time of an entry, each on its own line. */
 export function formatEntryDetails(
   wording: Wording,
   entry: RosterEntry,
@@ -39,5 +39,5 @@ export function formatEntryDetails(
   const reason = entry.reason && wording.t(`roster.reason.${entry.reason}`);
   return [reason, formatEntryTime(wording, entry, view)]
     .filter(Boolean)
-    .join(" · ");
+    .join("\n");
 }
