@@ -75,7 +75,8 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
       >
         <Pressable
           role="button"
-          aria-label={accessibleName}
+          // Gesture Handler's native button does not map `aria-label`.
+          accessibilityLabel={accessibleName}
           accessibilityActions={
             isEditable ? [{ name: "delete", label: t("common.delete") }] : []
           }

@@ -39,9 +39,13 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   padded: {
     minHeight: touchSize,
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "flex-end",
     marginBottom: spacing.xs,
     paddingLeft: spacing.base,
     paddingRight: spacing.xs,
   },
-  text: { flex: 1 },
+  // `flexBasis` moves the button to its own line when large text leaves too little width.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
 });

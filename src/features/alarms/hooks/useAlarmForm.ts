@@ -45,6 +45,7 @@ export function useAlarmForm({
     alarmId ? getAlarmStatus(state, alarmId, now) : null,
   );
   const alarm = status?.alarm;
+  const isMissing = Boolean(alarmId) && !alarm;
   const [openedAlarm, setOpenedAlarm] = useState(alarm);
   const hasConflict = Boolean(
     openedAlarm && alarm && hasEditConflict(openedAlarm, alarm),
@@ -63,7 +64,7 @@ export function useAlarmForm({
     buildAlarmFields(state, draft, alarm, now),
   );
   const releaseLeaveGuard = useLeaveGuard(
-    !equal(draft, form.formState.defaultValues),
+    !isMissing && !equal(draft, form.formState.defaultValues),
   );
 
   function closeEditor() {
@@ -102,7 +103,7 @@ export function useAlarmForm({
     failure: saving.failure,
     isSaving: saving.busy,
     isReadOnly: status?.isEditable === false,
-    isDeleted: Boolean(alarmId) && !alarm && !isBusy,
+    isDeleted: isMissing && !isBusy,
     hasConflict: hasConflict && !isBusy,
     submitForm: saving.submit,
     updateDraft(changes: Partial<Draft>) {

@@ -22,6 +22,7 @@ import {
   convertToDraft,
   type Draft,
   isExpired,
+  isRescheduled,
 } from "./draft";
 
 /** Exceeds `undoMs`, so that an Undo pressed as the snackbar closes still finds the deletion queued. */
@@ -83,9 +84,12 @@ export async function saveAlarm(
   draft: Draft,
   previous?: Alarm,
 ): Promise<string> {
+  const state = core.store.get();
   const now = core.time.wall();
-  const fields = buildAlarmFields(core.store.get(), draft, previous, now);
-  if (fields.date && isExpired(core.store.get(), fields, now))
+  const fields = buildAlarmFields(state, draft, previous, now);
+  const hasNewSchedule =
+    !previous || isRescheduled(state, draft, previous, now);
+  if (hasNewSchedule && fields.date && isExpired(state, fields, now))
     throw new ExplainedFailure(core.i18n.t("alarms.failure.past"));
 
   const { groupId } = draft;
@@ -105,7 +109,9 @@ export async function saveAlarm(
       ),
     );
   if (isLeavingGroup) recipes.push(removeAlarm(core, previous));
-  await core.store.save((state) => recipes.forEach((recipe) => recipe(state)));
+  await core.store.save((nextState) =>
+    recipes.forEach((recipe) => recipe(nextState)),
+  );
   return id;
 }
 

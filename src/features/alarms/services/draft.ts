@@ -8,6 +8,7 @@ import equal from "fast-deep-equal";
 import * as v from "valibot";
 
 import { ringsIn } from "../../../core/ringing/schedule";
+import { activeRings } from "../../../core/ringing/selectors";
 import { repeats } from "../../../core/time/ringTimes";
 import { builtinSounds, defaultSound } from "../../../models/Sound";
 import type { State } from "../../../models/State";
@@ -88,6 +89,21 @@ const scheduleKeys = [
   "enabled",
 ] as const;
 
+/** True if `draft` changes the schedule of `previous`, or `previous` has expired and is neither ringing nor snoozed. */
+export function isRescheduled(
+  state: State,
+  draft: Draft,
+  previous: Alarm,
+  now: number,
+): boolean {
+  if (scheduleKeys.some((key) => !equal(draft[key], previous[key])))
+    return true;
+  const hasActiveRing = activeRings(state).some(
+    ({ sourceId }) => sourceId === previous.id,
+  );
+  return !hasActiveRing && isExpired(state, previous, now);
+}
+
 /** The fields that result from saving `draft` over `previous`, which is undefined for a new alarm. */
 export function buildAlarmFields(
   state: State,
@@ -99,10 +115,7 @@ export function buildAlarmFields(
   if (!previous) return fields;
 
   const { setAt, skipDates, pausedUntil } = previous;
-  const isSameSchedule = scheduleKeys.every((key) =>
-    equal(draft[key], previous[key]),
-  );
-  if (isSameSchedule && !isExpired(state, previous, now))
+  if (!isRescheduled(state, draft, previous, now))
     return { ...fields, setAt, skipDates, pausedUntil };
   // A previous skip or pause could suppress the only ring of a rescheduled one-off.
   return repeats(draft) ? { ...fields, skipDates, pausedUntil } : fields;

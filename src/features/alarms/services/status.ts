@@ -1,7 +1,11 @@
 import { type Alarm, wallTimeOf } from "@social-clock/contract";
 
 import { choiceOf } from "../../../core/ringing/choices";
-import { nextRing, waitingSnoozes } from "../../../core/ringing/selectors";
+import {
+  nextRing,
+  type WaitingSnooze,
+  waitingSnoozes,
+} from "../../../core/ringing/selectors";
 import { isForMe, standingOf } from "../../../core/ringing/standing";
 import { alarmsOf, mayEditIn, unsharedIdsOf } from "../../../core/sync/view";
 import type { TimeOfDay } from "../../../core/time/format";
@@ -17,7 +21,7 @@ export interface AlarmStatus {
   alarm: Alarm;
   groupName: string | null;
   next: Slot | null;
-  snooze: { id: string; ringsAt: number } | null;
+  snooze: WaitingSnooze | null;
   exceptions: AlarmException[];
   /** Why a shared alarm does not ring here, regardless of `isSwitchedOn`. */
   inactiveReason: "offForEveryone" | "notForMe" | null;
@@ -60,7 +64,7 @@ export function getAlarmStatus(
     alarm,
     groupName: state.groups[alarm.groupId ?? ""]?.group.name ?? null,
     next,
-    snooze: snooze ? { id: snooze.id, ringsAt: snooze.ringsAt } : null,
+    snooze: snooze ?? null,
     exceptions: alarm.enabled ? getActiveExceptions(state, alarm, now) : [],
     inactiveReason,
     isEditable: mayEditIn(state, alarm.groupId),
@@ -132,11 +136,13 @@ export function getStatusMessages(
 /** "Rings in 7 h 20 min", or the reason why the alarm has no next ring. */
 export function describeNextRing(
   wording: Wording,
-  { next, inactiveReason, isSwitchedOn, isHeld }: AlarmStatus,
+  { alarm, next, snooze, inactiveReason, isSwitchedOn, isHeld }: AlarmStatus,
 ): string {
   const { t } = wording;
-  if (next)
-    return t("alarms.ringsIn", { wait: describeWait(wording, next.dueAt) });
+  // Directly after a change of time, `snooze` is stale: the ringing core has yet to end it.
+  const isSnoozed = snooze?.slot?.wallTime === wallTimeOf(alarm);
+  const dueAt = isSnoozed ? snooze.ringsAt : next?.dueAt;
+  if (dueAt) return t("alarms.ringsIn", { wait: describeWait(wording, dueAt) });
   if (inactiveReason || !isSwitchedOn)
     return t(`alarms.status.${inactiveReason ?? "offForMe"}`);
   return t(isHeld ? "alarms.status.held" : "alarms.status.expired");

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 
 import type { DatePickerProps } from "../../../../core/platform/services";
+import { ringingNow } from "../../../../core/ringing/selectors";
 import { useCore } from "../../../../hooks/useCore";
 import { useSelector } from "../../../../hooks/useSelector";
 
@@ -13,6 +14,9 @@ export function DatePicker(
   const { services } = useCore();
   const { dark } = useTheme();
   const locale = useSelector(({ live }) => live.locale);
+  // The picker is a native dialog, which would be drawn above the ringing screen.
+  const isRinging = useSelector((state) => ringingNow(state).length > 0);
+  if (isRinging) return null;
   return (
     <services.DatePicker
       {...props}
