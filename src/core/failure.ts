@@ -12,6 +12,7 @@ export function describeFailure(t: TFunction, error: unknown): string {
   if (error instanceof ExplainedFailure) return error.message;
   if (error instanceof StorageFailure) return t("common.failure.storage");
   if (!isRefusal(error)) return t("common.failure.unreachable");
+  if (error.code === "forbidden") return t("common.failure.forbidden");
   return t(`common.refusal.${error.code}`, {
     ...limits,
     formats: soundFormats.join(", "),
