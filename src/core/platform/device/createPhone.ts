@@ -25,12 +25,12 @@ interface Phone {
 export function createPhone(createOs: (context: OsContext) => PhoneOs): Phone {
   const crashReports = createCrashReports();
   const device = createDevice();
-  const links = createLinks();
   const i18n = createI18n(device.locale());
   const os = createOs({
     crashReports,
     translator: () => i18n.getFixedT(device.locale()),
   });
+  const links = createLinks(os.getLaunchLink);
 
   return {
     services: {

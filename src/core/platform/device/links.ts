@@ -5,11 +5,13 @@ import type { Links } from "../services";
 import { unpackData } from "./notifee/notificationData";
 
 /** Links come from other apps, and through `open` from a tap on one of our notifications. */
-export function createLinks(): Links & { open(link: string): void } {
+export function createLinks(
+  getLaunchLink = () => Linking.getInitialURL(),
+): Links & { open(link: string): void } {
   const handlers = new Set<(link: string) => void>();
-  let unheard: string | null = null;
+  let pendingLink: string | null = null;
 
-  async function tapped() {
+  async function getNotificationLink() {
     const launch = await notifee.getInitialNotification();
     return launch?.pressAction?.id === "default"
       ? unpackData(launch.notification).link
@@ -18,13 +20,13 @@ export function createLinks(): Links & { open(link: string): void } {
 
   return {
     open(link) {
-      if (handlers.size === 0) unheard = link;
+      if (handlers.size === 0) pendingLink = link;
       handlers.forEach((handler) => handler(link));
     },
     async initial() {
       const link =
-        (await Linking.getInitialURL()) ?? (await tapped()) ?? unheard;
-      unheard = null;
+        (await getLaunchLink()) ?? (await getNotificationLink()) ?? pendingLink;
+      pendingLink = null;
       return link;
     },
     listen(handler) {

@@ -26,6 +26,8 @@ export interface PhoneOs {
   >;
   /** Wraps the handler of every event, where the OS would otherwise sleep part-way through. */
   stayingAwake?(handle: HandleEvent): HandleEvent;
+  /** Replaces `Linking.getInitialURL` where the OS passes the launch link to a scene. */
+  getLaunchLink?(): Promise<string | null>;
   /** Registers this OS's own event sources and headless tasks. Called once, as the bundle loads. */
   listen(handle: HandleEvent): void;
 }
