@@ -1,5 +1,5 @@
 import { events, ringEntry, services } from "../support/adapters";
-import { native, pressButton } from "../support/android";
+import { idle, native, pressButton } from "../support/android";
 import { channels, displayed, nativeNotifee, service } from "../support/nativeNotifee";
 
 const { presenter, background } = services;
@@ -15,6 +15,8 @@ const serviceTypes = () => service.notification?.android.foregroundServiceTypes;
 afterEach(async () => {
   await presenter.present([]);
   await background.stayAlive(null);
+  // Skips the delay between stopping the service and starting it again.
+  native.DeviceClock.monotonic.mockReturnValue(native.DeviceClock.monotonic() + 1000);
 });
 
 test("a ring opens only the ringing activity, from a silent heads-up channel", async () => {
@@ -90,4 +92,22 @@ test("the ring of a process that died is cleared", async () => {
   displayed.set(left.id, left);
   await presenter.present([]);
   expect(rings()).toEqual([]);
+});
+
+test("the alarm volume is not set until the service is in the foreground", async () => {
+  const startService = nativeNotifee.displayNotification.getMockImplementation();
+  nativeNotifee.displayNotification.mockResolvedValueOnce(undefined);
+  const presenting = presenter.present([school]);
+  const starting = services.sound.play(school.sound, { volume: 70, gain: 1, loop: true, onEnd() {} });
+  await idle();
+  await idle();
+  expect(native.RingingAndroid.takeAlarmStream).not.toHaveBeenCalled();
+
+  const [serviceNotification] = nativeNotifee.displayNotification.mock.calls[0];
+  await startService(serviceNotification);
+  await idle();
+  expect(native.RingingAndroid.takeAlarmStream).toHaveBeenCalledWith(70);
+
+  await presenting;
+  (await starting).stop();
 });

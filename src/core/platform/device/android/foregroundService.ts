@@ -16,12 +16,15 @@ const serviceTypes = {
 };
 
 /** Notifee stops its service some time after it is asked to. Android ends the process if a start is pending then. */
-const stopMs = 300;
+const stopDelayMs = 300;
+
+/** A ring proceeds without the service if it has not started within this time. */
+const startTimeoutMs = 800;
 
 export interface ForegroundService {
   /** It runs while either reason has a notice. */
   want(reason: Reason, notice: Notice | null): Promise<void>;
-  /** Resolves when the service is as it was last wanted. */
+  /** Resolves when the service has started or stopped, as last requested. */
   update(): Promise<void>;
 }
 
@@ -38,6 +41,7 @@ export function createForegroundService(
   };
   let running: (Notice & { reason: Reason }) | null = null;
   let endTask = () => {};
+  let onTaskStarted = () => {};
   let stoppedAt = -Infinity;
   const clock = createClock();
 
@@ -45,23 +49,36 @@ export function createForegroundService(
     () =>
       new Promise((resolve) => {
         endTask = resolve;
+        onTaskStarted();
         if (!notices.ringing && !notices.connected) resolve();
       }),
   );
 
+  /** `displayNotification` resolves before the service is in the foreground. Notifee starts the task once it is. */
+  function waitForTaskStart(): Promise<void> {
+    return new Promise((resolve) => {
+      const cancelTimeout = clock.after(startTimeoutMs, resolve);
+      onTaskStarted = () => {
+        cancelTimeout();
+        resolve();
+      };
+    });
+  }
+
   const update = inTurn(async () => {
     const reason: Reason = notices.ringing ? "ringing" : "connected";
     const notice = notices[reason];
-    const wanted = notice && { ...notice, reason };
-    if (equal(wanted, running)) return;
-    if (wanted) {
+    const requested = notice && { ...notice, reason };
+    if (equal(requested, running)) return;
+    if (requested) {
       await ensureChannels();
-      if (clock.monotonic() - stoppedAt < stopMs)
-        await new Promise<void>((resolve) => clock.after(stopMs, resolve));
+      if (clock.monotonic() - stoppedAt < stopDelayMs)
+        await new Promise<void>((resolve) => clock.after(stopDelayMs, resolve));
+      const taskStart = running ? null : waitForTaskStart();
       await notifee.displayNotification(
         onChannel(
           "service",
-          { ...wanted, id: "android-service" },
+          { ...requested, id: "android-service" },
           {
             asForegroundService: true,
             foregroundServiceTypes: [serviceTypes[reason]],
@@ -70,12 +87,13 @@ export function createForegroundService(
           },
         ),
       );
+      await taskStart;
     } else {
       endTask();
       await notifee.stopForegroundService();
       stoppedAt = clock.monotonic();
     }
-    running = wanted;
+    running = requested;
   });
 
   return {
