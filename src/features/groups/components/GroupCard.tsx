@@ -8,8 +8,8 @@ import { QuietText } from "../../../components/QuietText";
 import { useSelector } from "../../../hooks/useSelector";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
+import { MemberStack } from "../../roster/components/MemberStack";
 import { membersOf } from "../services/overview";
-import { Faces } from "./Faces";
 import { NextSharedItem } from "./NextSharedItem";
 
 export function GroupCard({ group: { id, name } }: { group: Group }) {
@@ -26,17 +26,22 @@ export function GroupCard({ group: { id, name } }: { group: Group }) {
       testID="group-card"
     >
       <View style={styles.content}>
-        <View style={styles.head}>
-          <View style={styles.name}>
-            <Text variant="titleLarge">{name}</Text>
+        <View style={styles.header}>
+          <Text variant="titleLarge">{name}</Text>
+          <View style={styles.members}>
+            <MemberStack
+              members={members}
+              maxCount={4}
+              size={28}
+              backgroundColor={colors.surface}
+            />
             <QuietText>
               {t("groups.memberCount", { count: members.length })}
             </QuietText>
           </View>
-          <Faces members={members.slice(0, 3)} size={32} />
         </View>
         <View
-          style={[styles.rule, { backgroundColor: colors.outlineVariant }]}
+          style={[styles.divider, { backgroundColor: colors.outlineVariant }]}
         />
         <NextSharedItem groupId={id} />
       </View>
@@ -47,13 +52,12 @@ export function GroupCard({ group: { id, name } }: { group: Group }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card },
   content: { gap: spacing.md, padding: spacing.base },
-  head: {
+  header: { gap: spacing.xs },
+  members: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
-  rule: { height: 1 },
+  divider: { height: 1 },
 });

@@ -9,12 +9,12 @@ import { mayEditIn } from "../../../core/sync/view";
 import { useSelector } from "../../../hooks/useSelector";
 import { AlarmRow } from "../../alarms/components/AlarmRow";
 import { useWording } from "../../alarms/hooks/useWording";
-import { byNextRing } from "../../alarms/services/order";
+import { sortByNextRing } from "../../alarms/services/order";
 import { describeInstant } from "../../alarms/services/wording";
 import { CountdownCard } from "../../timers/components/CountdownCard";
 import { PresetRow } from "../../timers/components/PresetRow";
 import { useCountdownIds } from "../../timers/hooks/useCountdownIds";
-import { presetIdsOf } from "../../timers/services/presets";
+import { selectPresetIds } from "../../timers/services/presets";
 import { useRefresh } from "../hooks/useRefresh";
 import {
   membersOf,
@@ -36,8 +36,8 @@ export function GroupContents({ group }: { group: Group }) {
     useSelector((state) => ({
       mayEdit: mayEditIn(state, groupId),
       members: membersOf(state, groupId),
-      alarmIds: byNextRing(state, sharedAlarmsOf(state, groupId), wording.now),
-      presetIds: presetIdsOf(state, groupId),
+      alarmIds: sortByNextRing(state, sharedAlarmsOf(state, groupId)),
+      presetIds: selectPresetIds(state, groupId),
       events: recentActivity(state, groupId).slice(0, 3),
       soundCount: Object.keys(state.groups[groupId]?.sounds ?? {}).length,
     }));
@@ -105,11 +105,12 @@ export function GroupContents({ group }: { group: Group }) {
         },
         {
           key: "sounds",
+          title: t("sounds.title"),
           rows: [
             <Row
               key="open"
               icon="music-note-outline"
-              title={t("sounds.title")}
+              title={t("groups.detail.sounds")}
               description={
                 soundCount > 0
                   ? t("groups.detail.soundCount", { count: soundCount })

@@ -6,7 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { QuietText } from "../../../components/QuietText";
 import { spacing } from "../../../theme/spacing";
-import { Faces } from "./Faces";
+import { useColors } from "../../../theme/theme";
+import { MemberStack } from "../../roster/components/MemberStack";
 import { InviteDialog } from "./InviteDialog";
 
 interface GroupSummaryProps {
@@ -16,12 +17,18 @@ interface GroupSummaryProps {
 
 export function GroupSummary({ group, members }: GroupSummaryProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const [inviting, setInviting] = useState(false);
   const count = members.length;
   return (
     <View style={styles.summary}>
-      <View style={styles.people}>
-        <Faces members={members.slice(0, 4)} size={36} />
+      <View style={styles.members}>
+        <MemberStack
+          members={members}
+          maxCount={4}
+          size={36}
+          backgroundColor={colors.surface}
+        />
         <QuietText>
           {count === 1
             ? t("groups.detail.alone")
@@ -55,5 +62,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.base,
   },
-  people: { flexShrink: 1, gap: spacing.xs },
+  members: { flexShrink: 1, gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
-import { DisplayName, wallTimeOf } from "@social-clock/contract";
+import { DisplayName, limits, wallTimeOf } from "@social-clock/contract";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -27,7 +27,7 @@ import { OfferedAlarm } from "./OfferedAlarm";
 import { QuietHoursSection } from "./QuietHoursSection";
 import { WhatTheySee } from "./WhatTheySee";
 
-const Newcomer = v.object({ myName: DisplayName });
+const JoinForm = v.object({ myName: DisplayName });
 
 interface JoinPreviewProps {
   invitation: Invitation;
@@ -43,7 +43,7 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
   const [quietHours, setQuietHours] = useState<QuietHours | null>(null);
   const form = useForm({
     defaultValues: { myName: myName.known },
-    resolver: valibotResolver(Newcomer),
+    resolver: valibotResolver(JoinForm),
   });
   const release = useLeaveGuard(
     form.formState.isDirty || optOut.length > 0 || quietHours !== null,
@@ -55,18 +55,21 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
     onJoined();
   });
 
+  const isFull = invitation.memberCount >= limits.membersPerGroup;
   const alarms = invitation.alarms
-    .map((alarm) => ({ alarm, ...describeAlarm(wording, alarm) }))
-    .sort((a, b) => (wallTimeOf(a.time) < wallTimeOf(b.time) ? -1 : 1))
+    .map((alarm) => ({ alarm, description: describeAlarm(wording, alarm) }))
+    .sort((a, b) =>
+      wallTimeOf(a.description.time) < wallTimeOf(b.description.time) ? -1 : 1,
+    )
     .map((offer) => {
       const { id } = offer.alarm;
-      const others = optOut.filter((other) => other !== id);
+      const otherIds = optOut.filter((otherId) => otherId !== id);
       return (
         <OfferedAlarm
           key={id}
           {...offer}
           checked={!optOut.includes(id)}
-          onChange={(rings) => setOptOut(rings ? others : [...others, id])}
+          onChange={(rings) => setOptOut(rings ? otherIds : [...otherIds, id])}
         />
       );
     });
@@ -78,7 +81,10 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
       testID="join-preview"
       footer={
         <>
-          <FailureText>{failure}</FailureText>
+          <FailureText>
+            {failure ??
+              (isFull ? t("common.refusal.group_full", limits) : undefined)}
+          </FailureText>
           <Button
             kind="main"
             label={t("groups.join.confirm")}
@@ -93,7 +99,7 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
         ListHeaderComponent={
           <View style={styles.header}>
             <View style={styles.name}>
-              <Text variant="headlineMedium">{invitation.name}</Text>
+              <Text variant="titleLarge">{invitation.name}</Text>
               <QuietText>
                 {t("groups.memberCount", { count: invitation.memberCount })}
               </QuietText>

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Icon } from "react-native-paper";
 
+import { Digits } from "../../../components/Digits";
 import { QuietText } from "../../../components/QuietText";
 import { countdownsOf } from "../../../core/sync/view";
 import { useSelector } from "../../../hooks/useSelector";
@@ -32,7 +33,7 @@ function Item({ icon, label, children }: ItemProps) {
   );
 }
 
-/** A group's running countdown, and the alarm of its that next rings for me. */
+/** The group's first running countdown, and its next alarm on this phone. */
 export function NextSharedItem({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const wording = useWording();
@@ -60,9 +61,9 @@ export function NextSharedItem({ groupId }: { groupId: string }) {
       )}
       {ring && (
         <Item icon="alarm" label={ring.label}>
-          <Text variant="headlineSmall">
+          <Digits size={24} numberOfLines={3}>
             {describeInstant(wording, ring.dueAt)}
-          </Text>
+          </Digits>
         </Item>
       )}
     </>

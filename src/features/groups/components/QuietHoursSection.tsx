@@ -1,16 +1,13 @@
 import { wallTimeOf } from "@social-clock/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useTheme } from "react-native-paper";
 
 import { Row, SwitchRow } from "../../../components/Row";
 import { Section } from "../../../components/Section";
 import { TimePicker } from "../../../components/TimePicker";
-import { type TimeOfDay, timeOfDay, uses24h } from "../../../core/time/format";
-import { useCore } from "../../../hooks/useCore";
+import { type TimeOfDay, timeOfDay } from "../../../core/time/format";
 import { useToast } from "../../../hooks/useFeedback";
 import { useFormat } from "../../../hooks/useFormat";
-import { useSelector } from "../../../hooks/useSelector";
 import type { QuietHours } from "../../../models/QuietHours";
 
 const night: QuietHours = { start: "22:00", end: "06:00" };

@@ -1,48 +1,45 @@
-import { type ActivityEvent, limits } from "@social-clock/contract";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeFailure } from "../../../core/failure";
 import { useCore } from "../../../hooks/useCore";
 import { useTask } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
+import {
+  appendOlderPage,
+  createFeed,
+  getOldestRevision,
+  mergeLatestPage,
+} from "../services/feedPages";
 import { recentActivity } from "../services/overview";
 
-function joined(newer: ActivityEvent[], older: ActivityEvent[]) {
-  const seam = newer[newer.length - 1]?.revision ?? Infinity;
-  return newer.concat(older.filter(({ revision }) => revision < seam));
-}
-
-/** The newest page, which the phone keeps up to date, and the older ones fetched so far. */
+/** Returns the latest page, which sync keeps current, followed by the older pages fetched so far. */
 export function useActivity(groupId: string) {
   const { t } = useTranslation();
   const { sync } = useCore();
   const { busy, run } = useTask();
-  const recent = useSelector((state) => recentActivity(state, groupId));
-  const [seen, setSeen] = useState(recent);
-  const [atEnd, setAtEnd] = useState(recent.length < limits.activityPage);
+  const latestPage = useSelector((state) => recentActivity(state, groupId));
+  const [feed, setFeed] = useState(() => createFeed(latestPage));
   const [failure, setFailure] = useState<string>();
-  const events = useMemo(() => joined(recent, seen), [recent, seen]);
-  // A new event pushes an old one off the phone's page, which would leave a gap here.
-  if (events[0] !== seen[0]) setSeen(events);
+  if (latestPage !== feed.latestPage)
+    setFeed(mergeLatestPage(feed, latestPage));
 
-  async function fetchOlder() {
+  async function fetchOlderPage() {
     setFailure(undefined);
     try {
-      const before = events[events.length - 1]?.revision;
+      const before = getOldestRevision(feed.events);
       const page = await sync.call("listActivity", { groupId, before });
-      setSeen((held) => joined(held, page.events));
-      setAtEnd(!page.more);
+      setFeed((current) => appendOlderPage(current, before, page));
     } catch (error) {
       setFailure(describeFailure(t, error));
     }
   }
 
   return {
-    events,
-    atEnd,
+    events: feed.events,
+    hasMore: feed.hasMore,
     busy,
     failure,
-    loadOlder: () => atEnd || run(fetchOlder),
+    loadOlderPage: () => feed.hasMore && run(fetchOlderPage),
   };
 }

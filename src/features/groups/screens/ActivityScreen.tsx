@@ -24,7 +24,8 @@ function Feed({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const wording = useWording();
   const refresh = useRefresh();
-  const { events, atEnd, busy, failure, loadOlder } = useActivity(groupId);
+  const { events, hasMore, busy, failure, loadOlderPage } =
+    useActivity(groupId);
 
   // An answer given offline arrives late, and belongs at the time of its tap.
   const days = new Map<string, ListSection>();
@@ -45,16 +46,16 @@ function Feed({ groupId }: { groupId: string }) {
     days.set(date, day);
   }
 
-  const end = (
-    <View style={styles.end}>
+  const footer = (
+    <View style={styles.footer}>
       <FailureText>{failure}</FailureText>
-      {atEnd ? (
+      {!hasMore ? (
         <QuietText>{t("groups.activity.end", limits)}</QuietText>
       ) : (
         <Button
           label={t(failure ? "common.retry" : "groups.activity.older")}
           busy={busy}
-          onPress={loadOlder}
+          onPress={loadOlderPage}
           testID="activity-older"
         />
       )}
@@ -66,7 +67,7 @@ function Feed({ groupId }: { groupId: string }) {
       {...refresh}
       tabIndex={0}
       sections={[...days.values()]}
-      onEndReached={failure ? undefined : loadOlder}
+      onEndReached={failure ? undefined : loadOlderPage}
       ListEmptyComponent={
         <EmptyState
           icon="history"
@@ -74,7 +75,7 @@ function Feed({ groupId }: { groupId: string }) {
           body={t("groups.activity.emptyBody")}
         />
       }
-      ListFooterComponent={events.length > 0 ? end : null}
+      ListFooterComponent={events.length > 0 ? footer : null}
       testID="feed"
     />
   );
@@ -94,5 +95,5 @@ export function ActivityScreen({ route }: ScreenProps<"Activity">) {
 }
 
 const styles = StyleSheet.create({
-  end: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.lg },
+  footer: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { type ActivityEvent, alarmZone } from "@social-clock/contract";
+import type { ActivityEvent } from "@social-clock/contract";
 import type { TFunction } from "i18next";
 
 import { createFormat, timeOfDay, uses24h } from "../../../core/time/format";
@@ -6,7 +6,7 @@ import { offsetAt } from "../../../core/time/zones";
 import type { State } from "../../../models/State";
 import { zoneLabel } from "../../worldClock/services/zoneLabel";
 
-function happeningOf({ type, detail }: ActivityEvent) {
+function getSentenceKey({ type, detail }: ActivityEvent) {
   switch (type) {
     case "alarm_edited":
       if (detail.enabled === false) return "alarm_off";
@@ -39,11 +39,11 @@ export function describeEvent(
   state: State,
   event: ActivityEvent,
 ): string {
-  const { groupId, targetId, type, detail, at } = event;
+  const { type, detail, at } = event;
   const format = createFormat(t, uses24h(state));
-  const clock = (wallTime?: string) =>
+  const formatTime = (wallTime?: string) =>
     wallTime && format.time(timeOfDay(wallTime));
-  const sentence = t(`groups.events.${happeningOf(event)}`, {
+  const sentence = t(`groups.events.${getSentenceKey(event)}`, {
     name: actorOf(state, event)?.displayName ?? t("groups.events.formerMember"),
     label:
       detail.label ||
@@ -52,15 +52,14 @@ export function describeEvent(
           ? "groups.events.aCountdown"
           : "groups.events.anAlarm",
       ),
-    time: clock(detail.time),
-    formerTime: clock(detail.formerTime),
+    time: formatTime(detail.time),
+    formerTime: formatTime(detail.formerTime),
     duration: detail.durationSec && format.duration(detail.durationSec),
   });
 
-  const alarm = state.groups[groupId]?.alarms[targetId ?? ""];
-  const here = state.live.zone;
-  const zone = alarm ? alarmZone(alarm, here) : here;
-  return offsetAt(at, zone) === offsetAt(at, here)
+  const deviceZone = state.live.zone;
+  const zone = detail.zone ?? deviceZone;
+  return offsetAt(at, zone) === offsetAt(at, deviceZone)
     ? sentence
     : t("groups.events.inZone", { sentence, zone: zoneLabel(zone) });
 }

@@ -1,0 +1,126 @@
+import { recentActivity } from "../../../src/features/groups/services/overview";
+import { describeEvent } from "../../../src/features/groups/services/sentences";
+import { act, until } from "../../core/ringing/scene";
+import {
+  addAlarm,
+  deleteAlarm,
+  editAlarm,
+  stateOf,
+} from "../../core/sync/scene";
+import { uploadAsSupporter } from "../sounds/support";
+import {
+  addRemoteMember,
+  buildResponse,
+  cancelCountdown,
+  createNamedFamily,
+  startCountdown,
+} from "./support";
+
+/** Returns the latest `count` sentences, oldest first. */
+async function readFeed(phone, groupId, count) {
+  await phone.core.sync.refresh();
+  const state = stateOf(phone);
+  return recentActivity(state, groupId)
+    .slice(0, count)
+    .map((event) => describeEvent(phone.core.i18n.t, state, event))
+    .map((sentence) => sentence.replace(/\s/g, " "))
+    .reverse();
+}
+
+describe("feed sentences", () => {
+  it("name an alarm after it is deleted", async () => {
+    const { anna, ben, groupId } = await createNamedFamily();
+    const id = await addAlarm(anna, groupId, { hour: 6, minute: 30 });
+    await editAlarm(anna, id, { minute: 15 });
+    await editAlarm(ben, id, { enabled: false });
+    await editAlarm(ben, id, { enabled: true });
+    await editAlarm(ben, id, { label: "Bus" });
+    await deleteAlarm(anna, id);
+    expect(await readFeed(ben, groupId, 6)).toEqual([
+      "Anna set School for 06:30",
+      "Anna moved School from 06:30 to 06:15",
+      "Ben switched off School, set for 06:15",
+      "Ben switched on School, set for 06:15",
+      "Ben edited Bus, set for 06:15",
+      "Anna deleted Bus, set for 06:15",
+    ]);
+  });
+
+  it("tell getting up from dismissing", async () => {
+    const family = await createNamedFamily();
+    const { anna, ben, groupId } = family;
+    const id = await addAlarm(anna, groupId);
+    await until(anna, "07:00:10");
+    await anna.core.sync.call("postResponse", buildResponse(family, id));
+    await act(ben, "press", "dismiss");
+    expect(await readFeed(ben, groupId, 2)).toEqual([
+      "Anna got up for School, set for 07:00",
+      "Ben stopped School, set for 07:00",
+    ]);
+  });
+
+  it("name a countdown after it is cancelled", async () => {
+    const { anna, ben, groupId } = await createNamedFamily();
+    await cancelCountdown(ben, await startCountdown(anna, groupId));
+    expect(await readFeed(ben, groupId, 2)).toEqual([
+      "Anna started Tea for 5 min",
+      "Ben cancelled Tea",
+    ]);
+  });
+
+  it("name a sound after it is deleted", async () => {
+    const { anna, ben, groupId } = await createNamedFamily();
+    const id = await uploadAsSupporter(anna, groupId);
+    await anna.core.sync.call("deleteSound", { groupId, id });
+    expect(await readFeed(ben, groupId, 1)).toEqual([
+      "Anna uploaded the sound tone",
+    ]);
+  });
+
+  it("name a member who has left", async () => {
+    const family = await createNamedFamily();
+    const { anna, groupId } = family;
+    const callAsMia = await addRemoteMember(family, "Mia");
+    await callAsMia("leaveGroup", { groupId });
+    expect(await readFeed(anna, groupId, 2)).toEqual([
+      "Mia joined the group",
+      "Mia left the group",
+    ]);
+  });
+
+  it("name a member who was removed", async () => {
+    const { anna, ben, groupId } = await createNamedFamily();
+    const profileId = stateOf(ben).profile.id;
+    await anna.core.sync.call("removeMember", { groupId, profileId });
+    expect(await readFeed(anna, groupId, 1)).toEqual([
+      "Ben was removed from the group",
+    ]);
+  });
+
+  it("do not name a deleted profile", async () => {
+    const { anna, ben, groupId } = await createNamedFamily();
+    await addAlarm(ben, groupId, { label: "" });
+    await ben.core.sync.deleteProfile();
+    expect(await readFeed(anna, groupId, 3)).toEqual([
+      "A former member joined the group",
+      "A former member set an alarm for 07:00",
+      "A former member left the group",
+    ]);
+  });
+
+  it("name the alarm's zone for a reader in another, also after it is deleted", async () => {
+    const { anna, ben, groupId } = await createNamedFamily({
+      zone: "America/New_York",
+      uses24h: false,
+    });
+    const id = await addAlarm(anna, groupId, {
+      zoneMode: "group",
+      groupZone: "Europe/Berlin",
+    });
+    await deleteAlarm(anna, id);
+    expect(await readFeed(ben, groupId, 2)).toEqual([
+      "Anna set School for 7:00 AM (Berlin time)",
+      "Anna deleted School, set for 7:00 AM (Berlin time)",
+    ]);
+  });
+});
