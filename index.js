@@ -12,11 +12,21 @@ import { createPhone } from "./src/core/platform/device/createPhone";
 import { readServerUrl } from "./src/core/platform/device/serverUrl";
 
 // Each OS's adapters name native modules that only it has.
-const phone = createPhone(
-  Platform.OS === "ios"
-    ? require("./src/core/platform/device/ios/createIos").createIos
-    : require("./src/core/platform/device/android/createAndroid").createAndroid,
-);
+function createOs(context) {
+  if (Platform.OS === "ios") {
+    const { createIos } = require("./src/core/platform/device/ios/createIos");
+    return createIos(context);
+  }
+  const {
+    createAndroid,
+  } = require("./src/core/platform/device/android/createAndroid");
+  const {
+    renderNextAlarmWidget,
+  } = require("./src/features/widgets/components/NextAlarmWidget");
+  return createAndroid(context, renderNextAlarmWidget);
+}
+
+const phone = createPhone(createOs);
 const serverUrl = readServerUrl(__DEV__);
 
 const core = startApp({

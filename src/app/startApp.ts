@@ -9,6 +9,7 @@ import { keepSoundFiles } from "../features/sounds/services/soundFiles";
 import { maintainStopwatchNotification } from "../features/stopwatch/services/stopwatchNotification";
 import { maintainTimerNotifications } from "../features/timers/services/timerNotifications";
 import { handleTimerRequests } from "../features/timers/services/timerRequests";
+import { syncWidgets } from "../features/widgets/services/syncWidgets";
 
 /** The features' work that goes on with no screen. None of it may import React. */
 const followers: ((core: Core) => void)[] = [
@@ -21,6 +22,7 @@ const followers: ((core: Core) => void)[] = [
   maintainTimerNotifications,
   handleTimerRequests,
   maintainStopwatchNotification,
+  syncWidgets,
 ];
 
 /** Starts the app in this process, whether or not a screen will be shown. */

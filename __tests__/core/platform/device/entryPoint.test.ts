@@ -9,6 +9,17 @@ import { fireTrigger, native, pressButton, runTask } from "./support/android";
 import { displayed, service, triggers } from "./support/nativeNotifee";
 import { heard } from "./support/nativeSound";
 
+// Every test here runs headless, so loading a screen or the city list fails it.
+jest.mock("react-native-paper", () => {
+  throw new Error("A headless task loaded the UI library");
+});
+jest.mock(
+  "../../../../src/features/worldClock/services/cities.generated.json",
+  () => {
+    throw new Error("A headless task loaded the city list");
+  },
+);
+
 const backstop = native.BackstopAndroid;
 const alarmClock = 4;
 const tasks = jest.spyOn(AppRegistry, "registerHeadlessTask");
@@ -58,6 +69,19 @@ afterEach(() => expect(console.warn).not.toHaveBeenCalled());
 test("an assistant's daily alarm is armed a week ahead", () => {
   expect(ringTriggers()).toHaveLength(7);
   expect(nextRingAt()).toBe("2027-01-11T06:00:00.000Z");
+});
+
+test("the widget task draws the next alarm", async () => {
+  native.AndroidWidget.drawWidgetById.mockClear();
+  await runTask("RNWidgetBackgroundTask", {
+    widgetAction: "WIDGET_ADDED",
+    widgetName: "NextAlarmWidget",
+    widgetId: 2,
+    width: 160,
+    height: 102,
+  });
+  const [{ light }] = native.AndroidWidget.drawWidgetById.mock.lastCall;
+  expect(light.props.accessibilityLabel).toBe("Next alarm 07:00 Mon, Jan 11");
 });
 
 test("a trigger rings, snoozes and is dismissed from its notification", async () => {

@@ -91,6 +91,42 @@
         </intent-filter>
       </receiver>
 
+      <receiver
+        android:name=".widget.NextAlarmWidget"
+        android:exported="false"
+        android:label="@string/widget_next_alarm">
+        <intent-filter>
+            <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+        </intent-filter>
+        <meta-data
+          android:name="android.appwidget.provider"
+          android:resource="@xml/widget_next_alarm" />
+      </receiver>
+
+      <receiver
+        android:name=".widget.WorldClockWidget"
+        android:exported="false"
+        android:label="@string/widget_world_clock">
+        <intent-filter>
+            <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+        </intent-filter>
+        <meta-data
+          android:name="android.appwidget.provider"
+          android:resource="@xml/widget_world_clock" />
+      </receiver>
+
+      <receiver
+        android:name=".widget.TimerWidget"
+        android:exported="false"
+        android:label="@string/widget_timer">
+        <intent-filter>
+            <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+        </intent-filter>
+        <meta-data
+          android:name="android.appwidget.provider"
+          android:resource="@xml/widget_timer" />
+      </receiver>
+
       <!-- Notifee declares a short service, which Android ends after about three minutes. -->
       <service
         android:name="app.notifee.core.ForegroundService"

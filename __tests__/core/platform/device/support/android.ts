@@ -98,6 +98,13 @@ export const native = Object.assign(NativeModules, {
     acquire: () => (native.WakeLockAndroid.held = true),
     letGo: () => (native.WakeLockAndroid.held = false),
   },
+  WidgetsAndroid: { publish: resolving() },
+  AndroidWidget: {
+    getWidgetInfo: jest.fn(async (widgetName) => [
+      { widgetName, widgetId: 1, width: 160, height: 102 },
+    ]),
+    drawWidgetById: jest.fn(),
+  },
   RestrictionsAndroid: {
     canUseFullScreen: resolving(true),
     isBackgroundRestricted: resolving(false),

@@ -11,14 +11,15 @@ import { createPermissions } from "./permissions";
 import { createPresenter } from "./presenter";
 import { createScheduler } from "./scheduler";
 import { createWakeLock } from "./wakeLock";
-import { createAndroidWidgets } from "./widgets";
+import { createAndroidWidgets, type RenderNextAlarmWidget } from "./widgets";
 
 type Broadcast = { type: "boot" | "update" | "changed" };
 
-export function createAndroid(context: OsContext): PhoneOs {
+export function createAndroid(context: OsContext, renderNextAlarmWidget: RenderNextAlarmWidget): PhoneOs {
   const ensureChannels = createChannels(context);
   const service = createForegroundService(ensureChannels);
   const wakeLock = createWakeLock();
+  const widgets = createAndroidWidgets(renderNextAlarmWidget);
 
   return {
     services: {
@@ -28,7 +29,7 @@ export function createAndroid(context: OsContext): PhoneOs {
       background: { stayAlive: (notice) => service.want("connected", notice) },
       sound: createSoundPlayer(createAlarmStream(context, service)),
       permissions: createPermissions(),
-      widgets: createAndroidWidgets(context),
+      widgets,
     },
     stayingAwake: (handle) => async (event) => {
       wakeLock.hold(event, true);
@@ -36,6 +37,7 @@ export function createAndroid(context: OsContext): PhoneOs {
       wakeLock.hold(event, false);
     },
     listen(handle) {
+      widgets.registerTask(handle);
       AppRegistry.registerHeadlessTask(
         "SystemEvent",
         () =>
