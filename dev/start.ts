@@ -2,6 +2,7 @@ import { createServer, mergeConfig } from "vite";
 
 import { ensureDatabase } from "./server/database";
 import { startStage } from "./stage";
+import { createDevLogger } from "./web/devLogger";
 import { viteConfig } from "./web/viteConfig";
 
 async function main() {
@@ -11,7 +12,10 @@ async function main() {
   );
   const { server, plugin } = await startStage(database);
   const vite = await createServer(
-    mergeConfig(viteConfig("development"), { plugins: [plugin] }),
+    mergeConfig(viteConfig("development"), {
+      plugins: [plugin],
+      customLogger: createDevLogger(),
+    }),
   );
   await vite.listen();
 
