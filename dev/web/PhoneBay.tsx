@@ -6,9 +6,11 @@ import { Check, Select } from "./Controls";
 import { permissionNames } from "./permissionNames";
 import { Shade } from "./Shade";
 import { usePhone } from "./usePhone";
+import { WidgetGrid } from "./widgets/WidgetGrid";
 
 type Simulator = NonNullable<Window["simulator"]>;
 
+const controlsWidth = 200;
 const zones = Intl.supportedValuesOf("timeZone");
 
 function PhoneControls({ phone, setTextScale }: Simulator) {
@@ -16,7 +18,7 @@ function PhoneControls({ phone, setTextScale }: Simulator) {
   const [largeText, setLargeText] = useState(false);
   const { name, data } = phone;
   return (
-    <aside>
+    <aside style={{ width: controlsWidth }}>
       <h2>Phone {name}</h2>
       <a href={`?phone=${name}`}>Open alone</a>
       <Select
@@ -64,6 +66,7 @@ function PhoneControls({ phone, setTextScale }: Simulator) {
         Reboot and stay locked
       </button>
       <Shade phone={phone} />
+      <WidgetGrid phone={phone} width={controlsWidth} />
     </aside>
   );
 }

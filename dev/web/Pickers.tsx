@@ -1,5 +1,5 @@
-import { createPortal } from "react-dom";
 import { wallTimeOf } from "@social-clock/contract";
+import { createPortal } from "react-dom";
 
 import type {
   DatePickerProps,

@@ -53,3 +53,46 @@ body {
   text-align: start;
   overflow-wrap: anywhere;
 }
+
+.widgets {
+  display: flex;
+  flex-wrap: wrap;
+  align-self: center;
+}
+.widgets .widget {
+  display: flex;
+  align-items: center;
+  padding: 0;
+  border: 0;
+  overflow: hidden;
+  font:
+    14px / 1.35 Roboto,
+    Arial,
+    sans-serif;
+  text-align: start;
+  cursor: pointer;
+}
+.widget-column {
+  display: flex;
+  box-sizing: border-box;
+  flex-direction: column;
+}
+/* A horizontal LinearLayout aligns its children by their baselines. */
+.widget-row {
+  display: flex;
+  align-items: baseline;
+}
+.widget-digits {
+  height: 49px;
+  line-height: 49px;
+}
+.widget-text:first-child {
+  word-break: break-all;
+}
+.widget-text {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 1;
+}

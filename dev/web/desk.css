@@ -55,7 +55,6 @@ main {
 }
 .bay aside {
   display: flex;
-  width: 200px;
   flex-direction: column;
   gap: 8px;
 }
