@@ -18,12 +18,10 @@ const layers = [
 ];
 
 const zones = [
-  ...layers
-    .slice(1)
-    .map((target, index) => ({
-      target,
-      from: layers.slice(0, index + 1).flat(),
-    })),
+  ...layers.slice(1).map((target, index) => ({
+    target,
+    from: layers.slice(0, index + 1).flat(),
+  })),
   {
     target: [
       "./index.js",
@@ -39,6 +37,12 @@ const zones = [
     target: ["./src", "./contract/src"],
     from: ["./clients", "./server"],
     message: "An entry point hands the clients in.",
+  },
+  {
+    target: "./dev/simulation/oracle",
+    from: ".",
+    except: ["./dev/simulation/oracle", "./contract", "./node_modules"],
+    message: "The oracle shares no code with the app that it checks.",
   },
   { target: "./server/src", from: ["./src", "./clients"] },
 ];
@@ -94,6 +98,19 @@ module.exports = [
                 "This code runs headless, on the services that it is handed.",
             },
           ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["dev/simulation/oracle/**/*.ts"],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          name: "@social-clock/contract",
+          allowTypeImports: true,
+          message: "The oracle uses the contract's types, but not its rules.",
         },
       ],
     },

@@ -52,7 +52,7 @@ export function createAlarmService(
 
   function fireEntry(slot: Slot) {
     const { entry, sounded, isNativeSnooze } = slot;
-    const { rungBy } = traits();
+    const rungBy = slot.isNotification ? "notification" : traits().rungBy;
     const isBackstopOnly =
       rungBy === "app" && (data.power === "locked" || isNativeSnooze);
     if (entry.kind === "ring" && (rungBy === "system" || isBackstopOnly)) {
@@ -119,6 +119,7 @@ export function createAlarmService(
         entry: copyOf(entry),
         armed: data.model !== "android" || data.permissions.exactAlarms,
         sounded: false,
+        isNotification: traits().rungBy === "notification",
       };
       review();
     },

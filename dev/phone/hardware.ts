@@ -40,6 +40,8 @@ export interface PhoneData {
       sounded: boolean;
       /** Native code scheduled it, so it sends no "fired" event. */
       isNativeSnooze?: boolean;
+      /** It was added without the AlarmKit permission, and remains a notification after a grant. */
+      isNotification?: boolean;
     }
   >;
   records: RingRecord[];

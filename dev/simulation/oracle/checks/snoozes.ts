@@ -1,0 +1,86 @@
+import { type Episode, mayBeEnded } from "../episodes";
+import { canRing, type CheckContext, getInterval } from "../frame";
+import { minuteMs, onTimeToleranceMs, ringTimeoutMs } from "../tolerances";
+import { getDeadline } from "./owedRings";
+
+interface Snooze {
+  description: string;
+  /** The snooze started between these two times. They differ if a fault may have lost or delayed it. */
+  earliestAt: number;
+  latestAt: number;
+}
+
+function listSnoozes(
+  { frames, phone }: CheckContext,
+  { sounds, presses }: Episode,
+): Snooze[] {
+  const snoozes: Snooze[] = [];
+  for (const { at } of presses.filter(({ action }) => action === "snooze")) {
+    if (!getInterval(frames, at).faults.includes("processDeath"))
+      snoozes.push({
+        description: "snooze rings on time",
+        earliestAt: at,
+        latestAt: at,
+      });
+    else if (phone.isAndroid)
+      snoozes.push({
+        description: "snooze survives process death",
+        earliestAt: at,
+        latestAt: at + ringTimeoutMs,
+      });
+  }
+
+  // An iPhone runs no app code when a ring times out.
+  const timeoutAt = sounds[0].from + ringTimeoutMs;
+  if (phone.isAndroid && !presses.some(({ at }) => at <= timeoutAt))
+    snoozes.push({
+      description: "unanswered alarm snoozes itself",
+      earliestAt: timeoutAt,
+      latestAt: timeoutAt,
+    });
+  return snoozes;
+}
+
+function checkSnooze(
+  context: CheckContext,
+  episode: Episode,
+  { description, earliestAt, latestAt }: Snooze,
+) {
+  const { frames, trace } = context;
+  const { sourceId, key, sounds, presses } = episode;
+  const lengthsMs = getInterval(frames, sounds[0].from, latestAt)
+    .listSchedules(sourceId)
+    .flatMap(({ alarm }) => (alarm ? alarm.snoozeMin * minuteMs : []));
+  if (lengthsMs.length === 0) return;
+
+  const expectedAt = earliestAt + Math.min(...lengthsMs);
+  const deadline = getDeadline(context, latestAt + Math.max(...lengthsMs));
+  const sinceFirstSound = getInterval(frames, sounds[0].from, deadline);
+  const isOwed =
+    deadline <= trace.until &&
+    !presses.some(({ at }) => at > earliestAt && at <= deadline) &&
+    !mayBeEnded(frames, episode, deadline) &&
+    !sinceFirstSound.frames.some(
+      ({ hasUnobservedClockChange }) => hasUnobservedClockChange,
+    ) &&
+    getInterval(frames, expectedAt, deadline).frames.every(canRing);
+  if (!isOwed) return;
+
+  // After a fault, the app may have resumed the ring instead of waiting for the snooze.
+  const soundsFrom =
+    sinceFirstSound.faults.length > 0
+      ? earliestAt
+      : expectedAt - onTimeToleranceMs;
+  context.count(`checked: ${description}`);
+  if (!sounds.some(({ from, until }) => until > soundsFrom && from <= deadline))
+    context.fail(
+      "missing snooze",
+      expectedAt,
+      `${description}: ${sourceId}:${key}`,
+    );
+}
+
+export function checkSnoozes(context: CheckContext, episode: Episode): void {
+  for (const snooze of listSnoozes(context, episode))
+    checkSnooze(context, episode, snooze);
+}

@@ -1,0 +1,93 @@
+import { type Episode, isEndedBy, isStaleDelivery } from "../episodes";
+import { type CheckContext, getInterval } from "../frame";
+import {
+  maxSnoozeCount,
+  minuteMs,
+  onTimeToleranceMs,
+  ringTimeoutMs,
+} from "../tolerances";
+import type { Sound } from "../trace";
+
+/** Why `sound`, which is not the first of `episode`, must not have started. Null if it is permitted. */
+function findRepeatError(
+  { frames, phone }: CheckContext,
+  episode: Episode,
+  sound: Sound,
+): string | null {
+  const { sourceId, causes, sounds } = episode;
+  const presses = episode.presses.filter(({ at }) => at <= sound.from);
+  const sinceFirstSound = getInterval(frames, sounds[0].from, sound.from);
+
+  const isStored = (at: number) =>
+    getInterval(frames, at).faults.every(
+      (fault) => fault === "storageFailure" && phone.isAndroid,
+    );
+  if (
+    presses.some(
+      ({ action, at }) =>
+        (action === "dismiss" || action === "up") && isStored(at),
+    )
+  )
+    return "it was answered on this phone";
+
+  const isEnded = getInterval(frames, sound.from)
+    .listSchedules(sourceId)
+    .every((schedule) => causes.every((cause) => isEndedBy(schedule, cause)));
+  if (causes.length > 0 && isEnded)
+    return "it is switched off or was answered on another phone";
+
+  // A fault can lose the record of a ring, and OS entries follow the wall clock until the app runs.
+  const isTimingUncertain =
+    sinceFirstSound.faults.length > 0 ||
+    sinceFirstSound.frames.some(
+      ({ hasUnobservedClockChange }) => hasUnobservedClockChange,
+    ) ||
+    sounds.some(
+      (other) => other.from < sound.from && isStaleDelivery(frames, other),
+    );
+  if (isTimingUncertain) return null;
+
+  const lastPress = presses.at(-1);
+  const timeoutAt = sounds[0].from + ringTimeoutMs;
+  if (!lastPress && sound.from < timeoutAt) return null;
+  if (presses.length > maxSnoozeCount)
+    return `it was snoozed more than ${maxSnoozeCount} times`;
+
+  const snoozeMinutes = sinceFirstSound
+    .listSchedules(sourceId)
+    .flatMap(({ alarm }) => alarm?.snoozeMin ?? []);
+  const earliestAt =
+    (lastPress?.at ?? timeoutAt) + Math.min(...snoozeMinutes) * minuteMs;
+  return sound.from < earliestAt - onTimeToleranceMs
+    ? "no snooze is due"
+    : null;
+}
+
+/** A sound must be the first ring of a due occurrence, its continuation, or a snooze that is due. */
+export function checkUnexpectedRings(
+  context: CheckContext,
+  episode: Episode,
+): void {
+  const target = `${episode.sourceId}:${episode.key}`;
+  for (const sound of episode.sounds) {
+    if (isStaleDelivery(context.frames, sound)) {
+      context.count(
+        "excused: iOS delivered a past entry at power-on or a clock change",
+      );
+      continue;
+    }
+    context.count("checked: sound has a cause");
+    if (sound === episode.sounds[0]) {
+      if (episode.causes.length === 0)
+        context.fail("unexpected ring", sound.from, `${target} is not due`);
+    } else {
+      const error = findRepeatError(context, episode, sound);
+      if (error)
+        context.fail(
+          "repeated ring",
+          sound.from,
+          `${target} sounded again, but ${error}`,
+        );
+    }
+  }
+}
