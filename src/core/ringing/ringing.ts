@@ -1,4 +1,3 @@
-import type { State } from "../../models/State";
 import type { Context, CoreEvent } from "../context";
 import type { RingAction } from "../platform/scheduler";
 import type { Recipe } from "../storage/store";
@@ -6,6 +5,7 @@ import { alarmsOf } from "../sync/view";
 import { answering, leaving, releasing, testRinging } from "./actions";
 import { skipForMe } from "./choices";
 import { createEngine } from "./engine";
+import { haveScheduleInputsChanged } from "./inputs";
 import { actionsFor } from "./occurrence";
 
 export interface Ringing {
@@ -22,23 +22,6 @@ export interface Ringing {
   /** Says no, which switches it off for me. */
   declineHeld(alarmId: string): Promise<void>;
 }
-
-/** All that a step depends on, but for the ledger, which only this core writes. */
-const inputsOf = (state: State) => [
-  state.alarms,
-  state.countdowns,
-  state.groups,
-  state.outbox,
-  state.sounds,
-  state.settings,
-  state.quietHours,
-  state.clockAnchor,
-  state.notices,
-  state.profile?.id,
-  state.live.storage,
-  state.live.heard,
-  state.live.soundFiles,
-];
 
 export function createRinging(context: Context): Ringing {
   const { store } = context;
@@ -65,8 +48,10 @@ export function createRinging(context: Context): Ringing {
         engine.rewriteAll();
         engine.step();
       }
-      const before = inputsOf(previous);
-      if (inputsOf(state).some((input, index) => input !== before[index]))
+      if (
+        haveScheduleInputsChanged(state, previous) ||
+        state.notices !== previous.notices
+      )
         engine.step();
     });
   }

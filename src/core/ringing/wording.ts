@@ -9,7 +9,7 @@ import type { Files } from "../platform/files";
 import type { LocalNotification } from "../platform/notifications";
 import type { Alert } from "../platform/scheduler";
 import { memoise } from "../storage/selector";
-import { createFormat, uses24h } from "../time/format";
+import { selectFormat } from "../time/format";
 import { localTime } from "../time/zones";
 import { idFor } from "./ids";
 import { actionsFor, snoozesLeft } from "./occurrence";
@@ -46,7 +46,7 @@ export function createWording(
   files: Pick<Files, "soundPath">,
 ) {
   const t = remembering(translate, state.live.locale);
-  const format = createFormat(t, uses24h(state));
+  const format = selectFormat(state, translate);
   const titles = t("rings.actions", { returnObjects: true });
   const timeAt = (at: number) => format.time(localTime(at, state.live.zone));
   const groupName = ({ groupId }: Occurrence) =>

@@ -31,3 +31,16 @@ export function selector<Inputs extends [object, ...unknown[]], Value>(
   const memoised = memoise(compute);
   return (state) => memoised(...(pick(state) as Inputs));
 }
+
+/** Caches one result for each `getKey(input)`, for the lifetime of the returned function. */
+export function memoiseByKey<Input, Value>(
+  compute: (input: Input) => Value,
+  getKey: (input: Input) => string | number,
+): (input: Input) => Value {
+  const results = new Map<string | number, Value>();
+  return (input) => {
+    const key = getKey(input);
+    if (!results.has(key)) results.set(key, compute(input));
+    return results.get(key) as Value;
+  };
+}

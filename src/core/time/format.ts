@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { State } from "../../models/State";
+import { memoise, memoiseByKey } from "../storage/selector";
 
 export interface TimeOfDay {
   hour: number;
@@ -80,24 +81,36 @@ export function createFormat(t: TFunction, use24h: boolean) {
       .join(t("time.units.separator"));
   }
 
+  function formatTime(value: TimeOfDay) {
+    const { digits, period } = timeParts(value);
+    return period ? t("time.withPeriod", { digits, period }) : digits;
+  }
+
+  function formatDate(isoDate: string) {
+    const date = new Date(isoDate);
+    return t("time.date", {
+      weekday: weekday(date.getUTCDay()),
+      month: t(`time.months.${monthKeys[date.getUTCMonth()] ?? "jan"}`),
+      day: date.getUTCDate(),
+    });
+  }
+
   return {
     timeParts,
     weekday,
     duration,
     /** "7:00 PM" or "19:00" */
-    time(value: TimeOfDay) {
-      const { digits, period } = timeParts(value);
-      return period ? t("time.withPeriod", { digits, period }) : digits;
-    },
+    time: memoiseByKey(formatTime, ({ hour, minute }) => hour * 60 + minute),
     /** "Mon, Jan 11" for "2027-01-11" */
-    date(isoDate: string) {
-      const date = new Date(isoDate);
-      const month = t(`time.months.${monthKeys[date.getUTCMonth()] ?? "jan"}`);
-      return t("time.date", {
-        weekday: weekday(date.getUTCDay()),
-        month,
-        day: date.getUTCDate(),
-      });
-    },
+    date: memoiseByKey(formatDate, (isoDate) => isoDate),
   };
+}
+
+const createSharedFormat = memoise(
+  (t: TFunction, use24h: boolean, _locale: string) => createFormat(t, use24h),
+);
+
+/** Callers share one instance, and so its cached texts, until the locale or the 24-hour setting changes. */
+export function selectFormat(state: State, t: TFunction): Format {
+  return createSharedFormat(t, uses24h(state), state.live.locale);
 }
