@@ -49,7 +49,7 @@ test.each`
   ${"SocialClock/Info.plist"}     | ${"NSAlarmKitUsageDescription"} | ${"Other"}               | ${'key "NSAlarmKitUsageDescription" is not in SocialClock'}
   ${"SocialClock/Info.plist"}     | ${"Outfit-Light.ttf"}           | ${"Missing.ttf"}         | ${'font file "Missing.ttf" is not in SocialClock'}
   ${"Theme.swift"}                | ${"Outfit-Medium"}              | ${"Outfit-Light"}        | ${'font "Outfit-Light" is not in SocialClockWidgets'}
-  ${"Theme.swift"}                | ${'"Card"'}                     | ${'"Sunrise"'}           | ${'asset "Sunrise" is not in SocialClockWidgets'}
+  ${"Theme.swift"}                | ${'"Card"'}                     | ${'"NightBlue"'}         | ${'asset "NightBlue" is not in SocialClockWidgets'}
   ${"SnapshotEntryView.swift"}    | ${"Open the app to update"}     | ${"Missing"}             | ${'string "Missing" is not in SocialClockWidgets'}
   ${"WidgetSnapshot.swift"}       | ${"SnapshotStorage"}            | ${"AlarmStore"}          | ${'type "AlarmStore" is not in SocialClockWidgets'}
   ${"Localizable.xcstrings"}      | ${'"ja"'}                       | ${'"fr"'}                | ${"has no ja value"}
