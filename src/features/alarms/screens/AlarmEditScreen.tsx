@@ -97,8 +97,8 @@ export function AlarmEditScreen({ route }: ScreenProps<"AlarmEdit">) {
       />
       <SoundSection {...fieldProps} />
       <GroupSection {...fieldProps} />
-      {draft.groupId && <MemberTimes alarm={preview} groupId={draft.groupId} />}
       <MoreOptions {...fieldProps} status={status} />
+      {draft.groupId && <MemberTimes alarm={preview} groupId={draft.groupId} />}
     </Screen>
   );
 }

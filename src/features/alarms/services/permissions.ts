@@ -2,9 +2,9 @@ import type { Core } from "../../../core/core";
 import { allGranted, type Permissions } from "../../../models/Permissions";
 import type { State } from "../../../models/State";
 
-export type Permission = keyof Permissions;
+type Permission = keyof Permissions;
 
-export const permissionNames = Object.keys(allGranted) as Permission[];
+const permissionNames = Object.keys(allGranted) as Permission[];
 
 export function selectMissingPermissions({ live }: State): Permission[] {
   return permissionNames.filter((name) => !live.permissions[name]);
