@@ -41,17 +41,18 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
   if (!status) return null;
 
   const { t, format } = wording;
-  const { alarm, groupName, next, snooze, inactiveReason, isEditable, isHeld } =
-    status;
+  const { alarm, next, snooze, inactiveReason, isEditable, isHeld } = status;
+  const groupName = inGroup ? null : status.groupName;
   // While the alarm is held, `next` is a ring of its previous schedule.
   const description = describeAlarm(wording, alarm, isHeld ? undefined : next);
   const messages = getStatusMessages(wording, status, description.time);
   const time = format.time(description.time);
   const label = titleOf({ kind: "alarm", label: alarm.label }, t);
+  // The visible text in its visible order, as voice control requires.
   const accessibleName = [
     description.day,
     time,
-    label,
+    alarm.label,
     description.repeat,
     groupName,
     description.origin,
@@ -93,7 +94,7 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
           <AlarmSummary
             description={description}
             label={alarm.label}
-            groupName={inGroup ? null : groupName}
+            groupName={groupName}
             dimmed={isHeld || !(next ?? snooze)}
           />
           {messages.map((message) => (
