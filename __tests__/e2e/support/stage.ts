@@ -56,6 +56,9 @@ export const test = base.extend<{ beginning: string; stage: Stage }>({
     const errors: string[] = [];
     const phones: PhonePage[] = [];
     context.on("console", (message) => {
+      // react-native-progress animates an Svg, whose web build passes `collapsable` to the DOM.
+      if (/non-boolean attribute.* false collapsable/s.test(message.text()))
+        return;
       // The browser's own line for a refusal, which the app handles.
       if (
         message.type() === "error" &&
