@@ -68,6 +68,7 @@ export function Screen({
           role="heading"
           variant={isTab ? "headlineSmall" : "titleLarge"}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           style={[styles.title, isTab && styles.tabTitle]}
         >
           {title}
@@ -109,7 +110,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, marginHorizontal: spacing.xs },
+  title: { flex: 1, minWidth: 0, marginHorizontal: spacing.xs },
   tabTitle: { marginLeft: spacing.base },
   body: { ...column, flex: 1 },
   content: {
