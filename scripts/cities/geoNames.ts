@@ -24,13 +24,24 @@ const columns = {
 
 const featureCodes = { capital: "PPLC", district: "PPLX" };
 
+const citiesCodedAsDistricts = [
+  "Carrefour",
+  "Honchō",
+  "Navi Mumbai",
+  "Subang Jaya",
+];
+
 /** Reads the GeoNames "cities500" export (CC BY 4.0) without city districts, by descending population. */
 export function readGeoNames(): GeoNamesCity[] {
   return readFileSync(sourcePath, "utf8")
     .trim()
     .split("\n")
     .map((line) => line.split("\t"))
-    .filter((row) => row[columns.featureCode] !== featureCodes.district)
+    .filter(
+      (row) =>
+        row[columns.featureCode] !== featureCodes.district ||
+        citiesCodedAsDistricts.includes(row[columns.name] ?? ""),
+    )
     .map((row) => ({
       name: row[columns.name] ?? "",
       alternateNames: row[columns.alternateNames]?.split(",") ?? [],

@@ -49,6 +49,7 @@ export function getLatinNames(city: GeoNamesCity): string[] {
   if (english.startsWith("Saint "))
     aliases.push(english.replace("Saint", "St"));
   if (english.startsWith("St. ")) aliases.push(english.replace("St.", "Saint"));
+  if (english.startsWith("UTC")) aliases.push(english.replace("UTC", "GMT"));
   return [english, german, ...aliases];
 }
 

@@ -12,6 +12,9 @@ import { formatLap, formatStopwatchTime, type Lap } from "../services/laps";
 
 const fontSize = 17;
 
+/** The height of a row and its margin, at the default font scale. */
+export const lapRowHeight = touchSize + spacing.xs;
+
 export function LapColumnTitles() {
   const { t } = useTranslation();
   return (
@@ -125,14 +128,9 @@ const styles = StyleSheet.create({
     alignContent: "center",
     marginTop: spacing.xs,
     paddingHorizontal: spacing.base,
-    paddingVertical: spacing.xs,
+
     borderRadius: radius.md,
   },
-  numberCell: {
-    minWidth: "28%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-  },
-  timeCell: { flexGrow: 1, minWidth: "35%", textAlign: "right" },
+  numberCell: { minWidth: "22%" },
+  timeCell: { flexGrow: 1, minWidth: "38%", textAlign: "right" },
 });

@@ -35,7 +35,6 @@ export function StopwatchControls() {
     <View style={styles.controls}>
       <Button
         kind="tonal"
-        icon={secondary === "lap" ? "flag-outline" : "restore"}
         label={t(`stopwatch.actions.${secondary}`)}
         disabled={status === "cleared"}
         onPress={secondary === "lap" ? () => recordLap(core) : resetWithUndo}
@@ -44,7 +43,6 @@ export function StopwatchControls() {
       />
       <Button
         kind="main"
-        icon={primary === "stop" ? "pause" : "play"}
         label={t(`stopwatch.actions.${primary}`)}
         onPress={() =>
           primary === "stop" ? stopStopwatch(core) : startStopwatch(core)
@@ -62,7 +60,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: "48%",
     minHeight: 64,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
   },
 });

@@ -35,19 +35,20 @@ export function StopwatchDigits({ width }: { width: number }) {
       accessible
       role="timer"
       aria-label={spokenLabel}
-      style={styles.digits}
       testID="stopwatch-digits"
     >
-      <Digits size={fontSize} weight="light" allowFontScaling={false}>
-        {wholeSeconds}
-      </Digits>
-      <Digits
-        size={Math.round(fontSize * fractionScale)}
-        color={colors.primary}
-        allowFontScaling={false}
-      >
-        {fraction}
-      </Digits>
+      <View aria-hidden style={styles.digits}>
+        <Digits size={fontSize} weight="light" allowFontScaling={false}>
+          {wholeSeconds}
+        </Digits>
+        <Digits
+          size={Math.round(fontSize * fractionScale)}
+          color={colors.primary}
+          allowFontScaling={false}
+        >
+          {fraction}
+        </Digits>
+      </View>
     </View>
   );
 }

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
   },
   end: {
     flexDirection: "row",

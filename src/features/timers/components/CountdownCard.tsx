@@ -157,7 +157,7 @@ export const CountdownCard = memo(function CountdownCardById({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.base, borderRadius: radius.card },
+  card: { gap: spacing.sm, padding: spacing.base, borderRadius: radius.card },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
   progressCenter: {

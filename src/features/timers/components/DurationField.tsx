@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import { QuietText } from "../../../components/QuietText";
 import { SectionTitle } from "../../../components/Section";
+import { sunrise } from "../../../theme/colors";
 import { fontFamily } from "../../../theme/fonts";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
@@ -62,6 +63,7 @@ export function DurationField({
               placeholder={focusedUnit === unit ? "" : "0"}
               placeholderTextColor={colors.outline}
               cursorColor={colors.primary}
+              selectionColor={sunrise}
               style={[
                 styles.box,
                 {

@@ -73,7 +73,7 @@ export function QuickTimer({ onEditingChange, closable }: QuickTimerProps) {
               ? colors.primary
               : colors.onSurfaceVariant;
           return (
-            <View key={unit} style={styles.part}>
+            <View key={unit} aria-hidden style={styles.part}>
               <Digits size={56} color={color}>
                 {duration[unit]}
               </Digits>

@@ -41,7 +41,8 @@ export function useTimerForm({
     unknown,
     ParsedTimer
   >({
-    resolver: valibotResolver(TimerForm),
+    // Without this option, an invalid label would suppress the duration errors.
+    resolver: valibotResolver(TimerForm, { abortPipeEarly: false }),
     defaultValues: createFormValues(
       original ?? {
         label: "",

@@ -9,6 +9,7 @@ import * as v from "valibot";
 import type { Core } from "../../../core/core";
 import { maintainNotifications } from "../../../core/maintainNotifications";
 import type { LocalNotification } from "../../../core/platform/notifications";
+import { endsOf } from "../../../core/ringing/countdownEnds";
 import { phaseOf } from "../../../core/ringing/phases";
 import { hasLeft } from "../../../core/ringing/selectors";
 import { countdownsOf, mayManageIn } from "../../../core/sync/view";
@@ -42,7 +43,13 @@ function needsNotification(
 ): boolean {
   if (!isLive(countdown, time.nowFor(countdown))) return false;
   if (!countdown.groupId) return !isReset(countdown);
-  return state.settings.notifyCountdown && !hasLeft(state, countdown.id);
+  if (!state.settings.notifyCountdown || hasLeft(state, countdown.id))
+    return false;
+  // A phase that ends in quiet hours does not wake the app, so nothing would remove its notification.
+  const nextEnd = endsOf(state, countdown).find(
+    ({ ring }) => ring.at > time.steady(),
+  );
+  return !nextEnd?.silent;
 }
 
 function buildNotification(
@@ -99,6 +106,7 @@ export function maintainTimerNotifications(core: Core): void {
       countdownsOf(state),
       state.ledger.countdowns,
       state.groups,
+      state.quietHours,
     ],
     buildNotifications: (state) =>
       Object.values(countdownsOf(state))

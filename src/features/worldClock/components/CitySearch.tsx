@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "react-native-paper";
 
 import { IconButton } from "../../../components/IconButton";
+import { sunrise } from "../../../theme/colors";
 import { fontFamily } from "../../../theme/fonts";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
@@ -38,6 +39,7 @@ export function CitySearch({ onPick }: CitySearchProps) {
           placeholder={t("worldClock.search.label")}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
+          selectionColor={sunrise}
           value={query}
           onChangeText={setQuery}
           onSubmitEditing={pickOnlyMatch}

@@ -37,7 +37,9 @@ export function CityTime({ clock }: { clock: WorldClock }) {
           {clock.cityLabel}
         </Text>
         {isKnownZone && (
-          <ClockTime time={zoneTime} size={36} testID="city-time" />
+          <View style={styles.time}>
+            <ClockTime time={zoneTime} size={36} testID="city-time" />
+          </View>
         )}
       </View>
       {isKnownZone ? (
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   shrink: { flexShrink: 1 },
+  time: { marginLeft: "auto" },
   dayPeriod: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });
