@@ -1,5 +1,5 @@
 import type { Context } from "../../../core/context";
-import { createFormat, uses24h } from "../../../core/time/format";
+import { selectFormat, uses24h } from "../../../core/time/format";
 import type { WidgetSnapshot } from "../../../models/WidgetSnapshot";
 import { buildNextAlarmTimeline } from "./nextAlarmTimeline";
 import { buildTimerTimeline } from "./timerTimeline";
@@ -17,7 +17,7 @@ export function buildWidgetSnapshot({
     state,
     now: time.wall(),
     t,
-    format: createFormat(t, use24h),
+    format: selectFormat(state, t),
   };
   const am = t("time.am");
 

@@ -1,29 +1,9 @@
 import isEqual from "fast-deep-equal";
 
 import type { Context } from "../../../core/context";
-import type { State } from "../../../models/State";
+import { haveScheduleInputsChanged } from "../../../core/ringing/inputs";
 import type { WidgetSnapshot } from "../../../models/WidgetSnapshot";
 import { buildWidgetSnapshot } from "./buildWidgetSnapshot";
-
-/** The zone, locale and the phone's time format are omitted: they change only before a core event. */
-function selectSnapshotInputs(state: State): unknown[] {
-  return [
-    state.alarms,
-    state.countdowns,
-    state.worldClocks,
-    state.groups,
-    state.outbox,
-    state.quietHours,
-    state.ledger.occurrences,
-    state.ledger.alarms,
-    state.ledger.countdowns,
-    state.clockAnchor,
-    state.settings.use24h,
-    state.profile?.id,
-    state.live.heard,
-    state.live.storage,
-  ];
-}
 
 /** Publishes the widget snapshot at launch, and again whenever its content changes. */
 export function syncWidgets(context: Context): void {
@@ -44,11 +24,12 @@ export function syncWidgets(context: Context): void {
   });
 
   context.on(publishIfChanged);
+  // The zone, locale and the phone's time format change only before a core event.
   store.subscribe((state, previousState) => {
-    const previousInputs = selectSnapshotInputs(previousState);
-    const hasChanged = selectSnapshotInputs(state).some(
-      (input, index) => input !== previousInputs[index],
-    );
+    const hasChanged =
+      state.ledger !== previousState.ledger ||
+      state.worldClocks !== previousState.worldClocks ||
+      haveScheduleInputsChanged(state, previousState);
     if (hasChanged) publishIfChanged();
   });
 }
