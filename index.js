@@ -11,7 +11,10 @@ import { startApp } from "./src/app/startApp";
 import { createPhone } from "./src/core/platform/device/createPhone";
 import { readServerUrl } from "./src/core/platform/device/serverUrl";
 
-// Each OS's adapters name native modules that only it has.
+/**
+ * Loads the adapters of the current OS only, because each set requires its own native modules.
+ * @param {import("./src/core/platform/device/phoneOs").OsContext} context
+ */
 function createOs(context) {
   if (Platform.OS === "ios") {
     const { createIos } = require("./src/core/platform/device/ios/createIos");
