@@ -62,7 +62,8 @@ function getSelector(swiftMethod: SgNode): string {
 function listSwiftCalls(shimSource: string): string[] {
   const messages = shimSource.matchAll(/\[(\w+Module)\s+([^\]]+)\]/g);
   return [...messages].map(([, className, message = ""]) => {
-    const selector = message.match(/\w+:/g)?.join("") ?? message;
+    const labels = message.replace(/@selector\(.*?\)/g, "").match(/\w+:/g);
+    const selector = labels?.join("") ?? message;
     return `[${className} ${selector}]`;
   });
 }
