@@ -1,4 +1,4 @@
-import { setTimeout } from "node:timers";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { feed } from "@social-clock/contract";
 import type { FastifyInstance } from "fastify";
@@ -11,6 +11,7 @@ import { listen } from "./listener.ts";
 const sweepMs = 5000;
 const tokenWaitMs = 10_000;
 const longestSilenceMs = 3 * feed.heartbeatMs;
+const closeTimeoutMs = 1000;
 const restartCloseCode = 1012;
 
 export interface FeedStatus {
@@ -62,11 +63,10 @@ export async function serveFeed(
     clearInterval(sweep);
     server.close();
     server.clients.forEach((socket) => socket.close(restartCloseCode));
-    // A phone that is out of reach never answers the close.
-    setTimeout(
-      () => server.clients.forEach((socket) => socket.terminate()),
-      1000,
-    ).unref();
+    // An unreachable client never completes the closing handshake.
+    sleep(closeTimeoutMs, undefined, { ref: false }).then(() =>
+      server.clients.forEach((socket) => socket.terminate()),
+    );
     await listener.close();
   });
 
