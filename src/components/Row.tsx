@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
@@ -40,11 +40,16 @@ export function Row({
   testID,
 }: RowProps) {
   const colors = useColors();
-  const ink = danger ? colors.error : undefined;
+  const dangerColor = danger ? colors.error : undefined;
+  const label = description ? `${title}, ${description}` : title;
   const content = (
     <View style={[styles.content, controls ? styles.beforeControls : null]}>
       {typeof icon === "string" ? (
-        <Icon source={icon} size={24} color={ink ?? colors.onSurfaceVariant} />
+        <Icon
+          source={icon}
+          size={24}
+          color={dangerColor ?? colors.onSurfaceVariant}
+        />
       ) : (
         icon
       )}
@@ -54,7 +59,7 @@ export function Row({
           style={{
             color: disabled
               ? colors.onSurfaceVariant
-              : (ink ?? colors.onSurface),
+              : (dangerColor ?? colors.onSurface),
           }}
         >
           {title}
@@ -70,7 +75,9 @@ export function Row({
       {onPress ? (
         <TouchableRipple
           role={role}
-          aria-label={description ? `${title}, ${description}` : title}
+          // An explicit label must contain all visible text, including an avatar's initial.
+          // Such a row takes its name from its content instead, which skips the avatar.
+          aria-label={isValidElement(icon) ? undefined : label}
           aria-checked={checked}
           aria-expanded={expanded}
           disabled={disabled}
