@@ -103,6 +103,18 @@ describe("profile import", () => {
     expect(target.data.files).toEqual({});
   });
 
+  it("restores a deleted profile's alarms under a new profile", async () => {
+    const phone = await createScene().openPhone();
+    await addPersonal(phone, { label: "Market" });
+    const text = await exportText(phone);
+    await phone.core.sync.deleteProfile();
+    await importFile(phone, text);
+    const { profile, alarms, notices } = stateOf(phone);
+    expect(profile.id).not.toBe(JSON.parse(text).profileId);
+    expect(Object.values(alarms)).toMatchObject([{ label: "Market" }]);
+    expect(notices).toMatchObject([{ type: "profileDeleted" }]);
+  });
+
   it("warns about a group that the present profile owns", async () => {
     const { anna, ben } = await createFamily();
     const file = JSON.parse(await exportText(ben));
