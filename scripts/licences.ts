@@ -21,12 +21,13 @@ const assets: Entry[] = [
   ["Unicode CLDR", "Unicode-3.0", "Country names. Unicode, Inc."],
 ];
 
-/** Native libraries that React Native links. They are not npm packages. */
+/** Native libraries that React Native and Crashlytics link. They are not npm packages. */
 const nativeLibraries: Entry[] = [
   ["AndroidX", "Apache-2.0", "The Android Open Source Project"],
   ["Boost", "BSL-1.0", "The Boost authors"],
   ["double-conversion", "BSD-3-Clause", "The V8 project authors"],
   ["fast_float", "MIT", "The fast_float contributors"],
+  ["Firebase SDK", "Apache-2.0", "Google LLC"],
   ["fmt", "MIT", "The fmt contributors"],
   ["Folly", "Apache-2.0", "Meta Platforms, Inc. and affiliates"],
   ["Fresco", "MIT", "Meta Platforms, Inc. and affiliates"],
