@@ -41,8 +41,9 @@ export function useTimerForm({
     unknown,
     ParsedTimer
   >({
-    // Without this option, an invalid label would suppress the duration errors.
-    resolver: valibotResolver(TimerForm, { abortPipeEarly: false }),
+    resolver: valibotResolver(TimerForm),
+    // With the default "firstError", an invalid label would suppress the duration errors.
+    criteriaMode: "all",
     defaultValues: createFormValues(
       original ?? {
         label: "",
