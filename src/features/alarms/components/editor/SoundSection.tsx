@@ -22,7 +22,7 @@ export function SoundSection({ draft, onChange, disabled }: DraftFieldProps) {
       <SwitchRow
         icon="vibrate"
         title={t("alarms.edit.vibrate")}
-        description={os === "ios" ? t("alarms.edit.iosVibration") : undefined}
+        description={os === "ios" ? t("settings.ios.vibration") : undefined}
         checked={draft.vibrate}
         onChange={(vibrate) => onChange({ vibrate })}
         disabled={disabled}
