@@ -21,6 +21,11 @@ const painted = (page: Page) =>
 async function seriousViolations(page: Page) {
   if (!(await page.evaluate(() => "axe" in window)))
     await page.evaluate(axe.source);
+  // A colour transition that is still running after a theme change would fail the contrast rule.
+  await page.evaluate(() => {
+    for (const animation of document.getAnimations())
+      if (animation instanceof CSSTransition) animation.finish();
+  });
   const { violations } = await page.evaluate(() =>
     window.axe.run({ resultTypes: ["violations"] }),
   );
