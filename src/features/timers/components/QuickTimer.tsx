@@ -118,7 +118,7 @@ export function QuickTimer({ onEditingChange, closable }: QuickTimerProps) {
             label={format.duration(durationSec)}
             spokenLabel={t("timers.actOn", {
               action: t("timers.actions.start"),
-              title: format.duration(durationSec, "long"),
+              title: format.duration(durationSec),
             })}
             onPress={() => startCountdown(durationSec)}
             style={styles.shortcut}
