@@ -20,7 +20,7 @@ test("the covered screen is hidden from screen readers", async () => {
 
   await app.advanceTo("06:01");
 
-  expect(getButtonNames()).toEqual(["Snooze", "Dismiss"]);
+  expect(getButtonNames()).toEqual(["Snooze 10 min", "Dismiss"]);
 });
 
 test("a covered form keeps its typed text", async () => {

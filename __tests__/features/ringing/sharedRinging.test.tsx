@@ -22,7 +22,7 @@ async function renderRing(family) {
 }
 
 test.each([
-  ["Snooze", "snoozed"],
+  ["Snooze 10 min", "snoozed"],
   ["Dismiss", "dismissed"],
   ["I'm up", "up"],
 ])(

@@ -45,8 +45,7 @@ export function RingButton({
     <TouchableRipple
       borderless
       role="button"
-      aria-label={label}
-      accessibilityHint={detail}
+      aria-label={detail ? `${label} ${detail}` : label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, surface]}
