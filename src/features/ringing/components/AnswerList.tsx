@@ -17,7 +17,7 @@ import {
   selectAnswers,
 } from "../services/answers";
 
-const AnswerChip = memo(function AnswerChip(answer: MemberAnswer) {
+const AnswerChip = memo((answer: MemberAnswer) => {
   const { t } = useTranslation();
   const { icon, color } =
     statusStyles[answer.action === "up" ? "up" : "stopped"];

@@ -19,10 +19,7 @@ interface RosterListProps {
   roster: Roster;
 }
 
-export const RosterList = memo(function RosterList({
-  alarm,
-  roster,
-}: RosterListProps) {
+export const RosterList = memo(({ alarm, roster }: RosterListProps) => {
   const wording = useWording();
   const groupName = useSelector(
     ({ groups }) => groups[alarm.groupId ?? ""]?.group.name ?? null,

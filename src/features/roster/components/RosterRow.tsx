@@ -19,31 +19,30 @@ interface RosterRowProps {
 }
 
 // Each response rebuilds every `entry`, so the props are compared by value.
-export const RosterRow = memo(function RosterRow({
-  entry,
-  view,
-  isOwnProfile,
-}: RosterRowProps) {
-  const wording = useWording();
-  const { t } = wording;
-  const { member, status } = entry;
-  const name = member.displayName;
-  const details = formatEntryDetails(wording, entry, view);
-  return (
-    <View accessible style={styles.row} testID="roster-member">
-      <MemberAvatar member={member} />
-      <View style={styles.text}>
-        <View style={styles.header}>
-          <Text variant="bodyLarge" style={styles.name}>
-            {isOwnProfile ? t("roster.ownName", { name }) : name}
-          </Text>
-          <StatusLabel status={status} text={t(`roster.status.${status}`)} />
+export const RosterRow = memo(
+  ({ entry, view, isOwnProfile }: RosterRowProps) => {
+    const wording = useWording();
+    const { t } = wording;
+    const { member, status } = entry;
+    const name = member.displayName;
+    const details = formatEntryDetails(wording, entry, view);
+    return (
+      <View accessible style={styles.row} testID="roster-member">
+        <MemberAvatar member={member} />
+        <View style={styles.text}>
+          <View style={styles.header}>
+            <Text variant="bodyLarge" style={styles.name}>
+              {isOwnProfile ? t("roster.ownName", { name }) : name}
+            </Text>
+            <StatusLabel status={status} text={t(`roster.status.${status}`)} />
+          </View>
+          {details ? <QuietText>{details}</QuietText> : null}
         </View>
-        {details ? <QuietText>{details}</QuietText> : null}
       </View>
-    </View>
-  );
-}, isEqual);
+    );
+  },
+  isEqual,
+);
 
 const styles = StyleSheet.create({
   row: {
