@@ -4,7 +4,7 @@ import type { State } from "../../models/State";
 import type { Context } from "../context";
 import type { ScheduleEntry, SchedulerTraits } from "../platform/scheduler";
 import { sourceOf } from "./ids";
-import { plan } from "./plan";
+import { createCachedPlanner } from "./planCache";
 import { receiptsOf } from "./receipts";
 import { createReconciler } from "./reconciler";
 import { reportsOf } from "./reports";
@@ -48,6 +48,7 @@ function isSounding({ state, now }: Snapshot, entry: ScheduleEntry): boolean {
 export function createArming(context: Context, step: () => void) {
   const { store, work, time, services } = context;
   const { reconcile, distrust } = createReconciler(context);
+  const planEntries = createCachedPlanner();
   const updateShade = createShade(context);
   let latest: Snapshot;
   let refused = new Set<string>();
@@ -61,7 +62,7 @@ export function createArming(context: Context, step: () => void) {
         ? receiptsOf(state, now)
         : [];
     const cap = traits.cap - receipts.length;
-    const wanted = plan(state, now, { ...traits, cap }, wording).concat(
+    const wanted = planEntries(state, now, { ...traits, cap }, wording).concat(
       receipts,
     );
     const isTolerated = ({ id }: ScheduleEntry) => isUnaccounted(snapshot, id);

@@ -14,26 +14,34 @@ const listScheduleInputs = memoise((state: State): unknown[] => [
   state.live.storage,
   state.live.soundFiles,
   ...Object.values(groupsOf(state)).flatMap(
-    ({ group, members, choices, responses, sounds }) => [
+    ({ group, members, choices, sounds }) => [
       group,
       members,
       choices,
-      responses,
       sounds,
       state.groups[group.id]?.alarms,
     ],
   ),
 ]);
 
-/** True if the two states can differ in what rings, when or how. The ledger and the zone are not compared. */
-export function haveScheduleInputsChanged(
-  state: State,
-  previous: State,
-): boolean {
-  const inputs = listScheduleInputs(state);
-  const previousInputs = listScheduleInputs(previous);
-  return (
-    inputs.length !== previousInputs.length ||
-    inputs.some((input, index) => input !== previousInputs[index])
-  );
+const listResponseTables = memoise((state: State): unknown[] =>
+  Object.values(groupsOf(state)).map(({ responses }) => responses),
+);
+
+function createComparer(listInputs: (state: State) => unknown[]) {
+  return (state: State, previous: State): boolean => {
+    // Each selector caches its latest result, so `previous` is read first.
+    const previousInputs = listInputs(previous);
+    const inputs = listInputs(state);
+    return (
+      inputs.length !== previousInputs.length ||
+      inputs.some((input, index) => input !== previousInputs[index])
+    );
+  };
 }
+
+/** True if two states can differ in what rings, when or how. The ledger, the zone and the locale are not compared. */
+export const haveScheduleInputsChanged = createComparer(listScheduleInputs);
+
+/** A response affects the schedule only through the ledger, once a step has applied it. */
+export const haveResponsesChanged = createComparer(listResponseTables);

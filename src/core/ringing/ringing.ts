@@ -5,7 +5,7 @@ import { alarmsOf } from "../sync/view";
 import { answering, leaving, releasing, testRinging } from "./actions";
 import { skipForMe } from "./choices";
 import { createEngine } from "./engine";
-import { haveScheduleInputsChanged } from "./inputs";
+import { haveResponsesChanged, haveScheduleInputsChanged } from "./inputs";
 import { actionsFor } from "./occurrence";
 
 export interface Ringing {
@@ -50,6 +50,7 @@ export function createRinging(context: Context): Ringing {
       }
       if (
         haveScheduleInputsChanged(state, previous) ||
+        haveResponsesChanged(state, previous) ||
         state.notices !== previous.notices
       )
         engine.step();
