@@ -39,6 +39,7 @@ test("the lead of 50 members sees who is not armed before the alarm, and who is 
   const rows = mia.getByTestId("roster-member");
 
   await expect(mia.getByTestId("roster-line")).toContainText("46 of 50 armed");
+  await mia.look("roster-line");
   await mia.getByTestId("roster-line").click();
   await expect(rows.first()).toContainText("Alarm volume is 0");
   await expect(rows).toContainText([

@@ -28,7 +28,7 @@ export function RosterLine({ alarmId }: { alarmId: string }) {
   return (
     <Pressable
       role="button"
-      accessibilityLabel={t("roster.open", { summary })}
+      accessibilityHint={t("roster.open")}
       onPress={() => navigation.navigate("Roster", { alarmId })}
       style={({ pressed }) =>
         pressed && { backgroundColor: colors.surfaceVariant }
