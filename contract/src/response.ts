@@ -29,16 +29,23 @@ export function occurrenceKey(alarmId: string, date: string): string {
   return `${alarmId}:${date}`;
 }
 
+/** The common start of the ids of all members' responses to one due instant. */
+export function getResponseIdPrefix({
+  alarmId,
+  date,
+  dueAt,
+}: ResponseFields): string {
+  return `${occurrenceKey(alarmId, date)}:${dueAt}:`;
+}
+
 export function responseOf(
   fields: ResponseFields,
   profileId: string,
 ): AlarmResponse {
   const { alarmId, date, wallTime, dueAt, action, at, onlyMe } = fields;
-  const key = occurrenceKey(alarmId, date);
-  const id = `${key}:${dueAt}:${profileId}`;
   return {
-    id,
-    occurrenceKey: key,
+    id: getResponseIdPrefix(fields) + profileId,
+    occurrenceKey: occurrenceKey(alarmId, date),
     profileId,
     alarmId,
     date,

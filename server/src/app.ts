@@ -15,6 +15,7 @@ import { serveHealth } from "./operations/health.ts";
 import { createMetricsServer } from "./operations/metrics.ts";
 import { keepPruning } from "./operations/pruning.ts";
 import { serveAudio } from "./sounds/serveAudio.ts";
+import { createSummaryLoader } from "./sync/summary.ts";
 
 interface Address {
   host: string;
@@ -65,6 +66,7 @@ export async function startServer(
   app.addHook("onClose", () => db.destroy());
   const context: Context = {
     db,
+    loadSummary: createSummaryLoader(db),
     now: () => Math.floor(options.now()),
     checkReceipt: options.checkReceipt,
     rateLimits: options.rateLimits,

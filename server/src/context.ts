@@ -2,6 +2,7 @@ import { type Receipt, Refusal } from "@social-clock/contract";
 
 import type { Database } from "./database/tables.ts";
 import type { RateLimits } from "./http/rateLimits.ts";
+import type { SummaryLoader } from "./sync/summary.ts";
 
 /** Asks the store about a receipt, and throws a `Refusal` unless it is paid for. */
 export type ReceiptChecker = (
@@ -18,6 +19,7 @@ export const refuseReceipts: ReceiptChecker = async () => {
 /** What every handler works with. */
 export interface Context {
   db: Database;
+  loadSummary: SummaryLoader;
   /** The source of every instant that is stored or sent. */
   now: () => number;
   checkReceipt: ReceiptChecker;

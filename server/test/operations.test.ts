@@ -8,7 +8,7 @@ import { groupOf, signUp } from "./support/api.ts";
 import { alarmIn } from "./support/inputs.ts";
 import { listenAs } from "./support/phone.ts";
 import { spawnServer, startInstance } from "./support/process.ts";
-import { holdGroup, withServer } from "./support/server.ts";
+import { lockRow, withServer } from "./support/server.ts";
 
 const server = withServer();
 
@@ -75,9 +75,9 @@ test("on SIGTERM the server finishes the write under way, closes its sockets and
   const mia = await signUp(instance.url);
   const { groupId } = await groupOf(mia);
   const line = await listenAs(mia);
-  const lock = await holdGroup(t, server, groupId);
+  const lock = await lockRow(t, server, "groups", groupId);
   const write = mia.outcome("putAlarm", alarmIn(groupId));
-  await lock.waiters(1);
+  await lock.waitForBlocked(1);
 
   instance.child.kill("SIGTERM");
   assert.equal(await line.closed(), 1012);

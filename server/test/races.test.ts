@@ -20,7 +20,7 @@ import {
   presetIn,
 } from "./support/inputs.ts";
 import { syncedReplicaOf } from "./support/phone.ts";
-import { holdGroup, query, withServer } from "./support/server.ts";
+import { lockRow, query, withServer } from "./support/server.ts";
 
 const server = withServer();
 const people = (count) => times(count, () => signUp(server.url));
@@ -168,11 +168,11 @@ for (const [route, fields] of [
     await owner.call("updateGroup", { groupId, editPolicy: "admins" });
     await owner.call("setRole", { ...target, role: "admin" });
 
-    const lock = await holdGroup(t, server, groupId);
+    const lock = await lockRow(t, server, "groups", groupId);
     const change = owner.outcome(route, { ...target, ...fields });
-    await lock.waiters(1);
+    await lock.waitForBlocked(1);
     const edit = ben.outcome("putAlarm", alarmIn(groupId));
-    await lock.waiters(2);
+    await lock.waitForBlocked(2);
     await lock.release();
     assert.deepEqual([await change, await edit], ["ok", "forbidden"]);
   });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { groupOf, signUp, times } from "./support/api.ts";
+import { client, groupOf, signUp, times } from "./support/api.ts";
 import {
   alarmIn,
   answerTo,
@@ -39,6 +39,24 @@ test("a sync carries only what changed since the cursor", async () => {
   assert.deepEqual(changes.rows.alarms, [added]);
   assert.deepEqual(changes.removed, [{ collection: "alarms", id: alarm.id }]);
   assert.deepEqual(phone.groups, (await syncedReplicaOf(mia)).groups);
+});
+
+test("syncs that arrive together each get their own profile, and an invalid token among them is refused", async () => {
+  const names = Array.from({ length: 40 }, (_, index) =>
+    index % 5 === 0 ? undefined : `Profile ${index}`,
+  );
+  const callers = await Promise.all(
+    names.map((name) =>
+      name ? signUp(server.url, name) : client(server.url, "invalid"),
+    ),
+  );
+  const replies = await Promise.all(
+    callers.map((caller) => caller.attempt("sync")),
+  );
+  assert.deepEqual(
+    replies.map(({ body }) => body.profile?.displayName ?? body.code),
+    names.map((name) => name ?? "unauthorized"),
+  );
 });
 
 test("a cursor that is ahead, or far behind, gets a snapshot", async () => {

@@ -7,9 +7,9 @@ import {
 } from "@social-clock/contract";
 
 import type { GroupEdit } from "../groups/groupEdit.ts";
-import { openGroup } from "../groups/openGroup.ts";
-import { openVersion, prepareNextVersion } from "../groups/versioned.ts";
-import { type Handlers, writing } from "../http/handler.ts";
+import { createGroupWrite } from "../groups/groupWrite.ts";
+import { findEditable, prepareNextVersion } from "../groups/versioned.ts";
+import type { Handlers } from "../http/handler.ts";
 
 export async function requireAlarm(
   edit: GroupEdit,
@@ -30,40 +30,48 @@ async function presentMembers(
 }
 
 export const alarmHandlers = {
-  putAlarm: writing(async (input, write) => {
-    const { fields } = splitPrecondition(input);
-    const { edit, current, metadata } = await prepareNextVersion(
-      write,
-      "alarms",
-      input,
-    );
-    const alarm = edit.put("alarms", {
-      ...fields,
-      ...metadata,
-      memberIds:
-        fields.memberIds && (await presentMembers(edit, fields.memberIds)),
-      revision: edit.revision,
-    });
-    const eventType = current ? "alarm_edited" : "alarm_created";
-    edit.log(eventType, alarm.id, alarmDetail(alarm, current));
-    return alarm;
-  }),
+  putAlarm: createGroupWrite(
+    ({ id }) => ({ alarms: id }),
+    async (input, edit) => {
+      const { fields } = splitPrecondition(input);
+      const { current, metadata } = await prepareNextVersion(
+        edit,
+        "alarms",
+        input,
+      );
+      const alarm = edit.put("alarms", {
+        ...fields,
+        ...metadata,
+        memberIds:
+          fields.memberIds && (await presentMembers(edit, fields.memberIds)),
+        revision: edit.revision,
+      });
+      const eventType = current ? "alarm_edited" : "alarm_created";
+      edit.log(eventType, alarm.id, alarmDetail(alarm, current));
+      return alarm;
+    },
+  ),
 
   // Its choices stay until its tombstone is pruned, so that an undo keeps each member's opt-out.
-  deleteAlarm: writing(async (target, write) => {
-    const { edit, current } = await openVersion(write, "alarms", target);
-    if (current) {
-      edit.remove("alarms", current.id);
-      edit.log("alarm_deleted", current.id, alarmDetail(current));
-    }
-    return {};
-  }),
+  deleteAlarm: createGroupWrite(
+    ({ id }) => ({ alarms: id }),
+    async (target, edit) => {
+      const current = await findEditable(edit, "alarms", target);
+      if (current) {
+        edit.remove("alarms", current.id);
+        edit.log("alarm_deleted", current.id, alarmDetail(current));
+      }
+      return {};
+    },
+  ),
 
-  putChoice: writing(async ({ groupId, ...fields }, write) => {
-    const edit = await openGroup(write, groupId);
-    await requireAlarm(edit, fields.alarmId);
-    const { profileId } = write.caller;
-    const id = choiceId(fields.alarmId, profileId);
-    return edit.put("choices", { id, profileId, ...fields });
-  }),
+  putChoice: createGroupWrite(
+    ({ alarmId }) => ({ alarms: alarmId }),
+    async ({ groupId: _groupId, ...fields }, edit) => {
+      await requireAlarm(edit, fields.alarmId);
+      const { profileId } = edit.write.caller;
+      const id = choiceId(fields.alarmId, profileId);
+      return edit.put("choices", { id, profileId, ...fields });
+    },
+  ),
 } satisfies Partial<Handlers>;

@@ -16,7 +16,10 @@ const caps = {
 
 export type Capped = keyof typeof caps;
 
-/** The group must be locked already: a count in the locking statement would miss the last writer's row. */
+/**
+ * The count holds only if the group is locked already, or its revision is checked on saving. A count
+ * in the locking statement would miss the last writer's row.
+ */
 export async function admit(
   { db, now }: { db: Database; now: number },
   groupId: string,

@@ -17,12 +17,12 @@ import type { Caller } from "../http/call.ts";
 import { endOf, findRecord, listRecords } from "../sync/records.ts";
 import { admit, type Capped } from "./admit.ts";
 
-/** One transaction on behalf of a caller. */
+/** One atomic write on behalf of a caller. */
 export interface Write {
   db: Database;
   now: number;
   caller: Caller;
-  /** The groups that it has locked. */
+  /** The groups that it has opened. */
   edits: GroupEdit[];
 }
 
@@ -34,14 +34,26 @@ interface Change {
   ends_at: number;
 }
 
+/** For each collection, a record's id or the common start of several ids. */
+export type IdPrefixes = Partial<Record<Collection, string>>;
+
+/** Every record that matches `prefixes`, keyed by "collection/id". A tombstone is null. */
+export interface Prefetched {
+  prefixes: IdPrefixes;
+  rows: Record<string, unknown>;
+}
+
 /**
- * A locked group. Changes gather here and are saved in one statement when the write ends,
- * so `find` and `list` do not see them.
+ * A group that is being changed. Changes gather here and are saved in one statement when the write
+ * ends, so `find` and `list` do not see them.
  */
 export class GroupEdit {
   readonly write: Write;
   readonly member: Pick<Member, "id" | "role">;
   readonly changes = new Map<string, Change>();
+  /** The revision at which the group was read. */
+  readonly baseRevision: number;
+  prefetched: Prefetched = { prefixes: {}, rows: {} };
   group: Group;
   /** The revision that a change made now gets. */
   revision: number;
@@ -61,6 +73,7 @@ export class GroupEdit {
   ) {
     this.write = write;
     this.group = group;
+    this.baseRevision = revision;
     this.revision = revision + 1;
     this.member = { id: write.caller.profileId, role };
     write.edits.push(this);
@@ -82,7 +95,15 @@ export class GroupEdit {
     }
   }
 
-  find<C extends Collection>(collection: C, id: string) {
+  async find<C extends Collection>(
+    collection: C,
+    id: string,
+  ): Promise<Row<C> | undefined> {
+    const { prefixes, rows } = this.prefetched;
+    const prefix = prefixes[collection];
+    if (prefix !== undefined && id.startsWith(prefix)) {
+      return (rows[`${collection}/${id}`] ?? undefined) as Row<C> | undefined;
+    }
     return findRecord(this.write.db, this.group.id, collection, id);
   }
 

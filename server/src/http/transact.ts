@@ -7,10 +7,19 @@ import { saveEdits } from "../groups/saveEdits.ts";
 import { digest } from "../profiles/secrets.ts";
 import { type Call, type Caller, callerQuery, unauthorized } from "./call.ts";
 
+export function getKeyHash({ idempotencyKey }: Call): Buffer | null {
+  return idempotencyKey ? digest(idempotencyKey) : null;
+}
+
+/** Selects the caller, and locks their profile against other writes and their token against replacement. */
+export function buildCallerLock(call: Call) {
+  return sql`${callerQuery(call)} for no key update of p for key share of d`;
+}
+
 /** Checks the token, locks the profile and claims the key, in one round trip. */
 async function begin(db: Database, call: Call, keyHash: Buffer | null) {
   const { rows } = await sql<Caller & { claimed: boolean }>`
-    with caller as (${callerQuery(call)} for no key update of p for key share of d),
+    with caller as (${buildCallerLock(call)}),
     claim as (
       insert into idempotency_keys (profile_id, key_hash, route, created_at)
       select "profileId", ${keyHash}::bytea, ${call.route}::text, ${call.now}::bigint
@@ -49,7 +58,7 @@ export function transact<Output>(
   call: Call,
   run: (write: Write) => Promise<Output>,
 ): Promise<Output> {
-  const keyHash = call.idempotencyKey ? digest(call.idempotencyKey) : null;
+  const keyHash = getKeyHash(call);
   return call.context.db.transaction().execute(async (db) => {
     const caller = await begin(db, call, keyHash);
     const write: Write = { db, now: call.now, caller, edits: [] };

@@ -4,9 +4,10 @@ import { reportId, reportRenewalMs } from "@social-clock/contract";
 import { sql } from "kysely";
 
 import type { Write } from "../groups/groupEdit.ts";
-import { hasMember, openGroup, openGroups } from "../groups/openGroup.ts";
+import { createGroupWrite } from "../groups/groupWrite.ts";
+import { hasMember, openGroups } from "../groups/openGroup.ts";
 import type { Call } from "../http/call.ts";
-import { type Handlers, writing } from "../http/handler.ts";
+import type { Handlers } from "../http/handler.ts";
 import { transact } from "../http/transact.ts";
 
 /** Each report of one of the caller's devices, with its locked group. */
@@ -57,18 +58,21 @@ export function renewReports(call: Call): Promise<void> {
 }
 
 export const reportHandlers = {
-  putReport: writing(async ({ groupId, ...fields }, write) => {
-    const edit = await openGroup(write, groupId);
-    const { profileId, deviceId } = write.caller;
-    const id = reportId(profileId, deviceId);
-    const held = await edit.find("reports", id);
-    if (held && isDeepStrictEqual(held, { ...held, ...fields })) return held;
-    return edit.put("reports", {
-      id,
-      profileId,
-      deviceId,
-      ...fields,
-      seenAt: write.now,
-    });
-  }),
+  putReport: createGroupWrite(
+    () => ({}),
+    async ({ groupId: _groupId, ...fields }, edit) => {
+      const { profileId, deviceId } = edit.write.caller;
+      const id = reportId(profileId, deviceId);
+      const current = await edit.find("reports", id);
+      if (current && isDeepStrictEqual(current, { ...current, ...fields }))
+        return current;
+      return edit.put("reports", {
+        id,
+        profileId,
+        deviceId,
+        ...fields,
+        seenAt: edit.write.now,
+      });
+    },
+  ),
 } satisfies Partial<Handlers>;

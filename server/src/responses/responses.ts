@@ -1,5 +1,6 @@
 import {
   getAnswerDetail,
+  getResponseIdPrefix,
   isAnswer,
   isFor,
   limits,
@@ -9,31 +10,36 @@ import {
 } from "@social-clock/contract";
 
 import { requireAlarm } from "../alarms/alarms.ts";
-import { openGroup } from "../groups/openGroup.ts";
-import { type Handlers, writing } from "../http/handler.ts";
+import { createGroupWrite } from "../groups/groupWrite.ts";
+import type { Handlers } from "../http/handler.ts";
 
 export const responseHandlers = {
-  postResponse: writing(async (input, write) => {
-    const { now, caller } = write;
-    const edit = await openGroup(write, input.groupId);
-    const alarm = await requireAlarm(edit, input.alarmId);
-    if (input.dueAt > now + limits.answerAheadMs) {
-      throw new Refusal("not_due", "That ring is not due yet.", "dueAt");
-    }
+  postResponse: createGroupWrite(
+    (input) => ({
+      alarms: input.alarmId,
+      responses: getResponseIdPrefix(input),
+    }),
+    async (input, edit) => {
+      const { now, caller } = edit.write;
+      const alarm = await requireAlarm(edit, input.alarmId);
+      if (input.dueAt > now + limits.answerAheadMs) {
+        throw new Refusal("not_due", "That ring is not due yet.", "dueAt");
+      }
 
-    const onlyMe = input.onlyMe || !isFor(alarm, caller.profileId);
-    const response = responseOf({ ...input, onlyMe }, caller.profileId);
-    const current = await edit.find("responses", response.id);
-    if (current && !supersedes(response, current)) return current;
+      const onlyMe = input.onlyMe || !isFor(alarm, caller.profileId);
+      const response = responseOf({ ...input, onlyMe }, caller.profileId);
+      const current = await edit.find("responses", response.id);
+      if (current && !supersedes(response, current)) return current;
 
-    edit.put("responses", response);
-    if (!isAnswer(response)) return response;
-    edit.push = response;
-    if (current?.action !== response.action) {
-      edit.log("answered", alarm.id, getAnswerDetail(alarm, response), {
-        at: Math.min(response.at, now),
-      });
-    }
-    return response;
-  }),
+      edit.put("responses", response);
+      if (!isAnswer(response)) return response;
+      edit.push = response;
+      if (current?.action !== response.action) {
+        edit.log("answered", alarm.id, getAnswerDetail(alarm, response), {
+          at: Math.min(response.at, now),
+        });
+      }
+      return response;
+    },
+  ),
 } satisfies Partial<Handlers>;

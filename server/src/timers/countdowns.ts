@@ -13,8 +13,8 @@ import { sql } from "kysely";
 import * as v from "valibot";
 
 import type { GroupEdit } from "../groups/groupEdit.ts";
-import { openGroup } from "../groups/openGroup.ts";
-import { type Handlers, writing } from "../http/handler.ts";
+import { createGroupWrite } from "../groups/groupWrite.ts";
+import type { Handlers } from "../http/handler.ts";
 
 async function alreadyStarted(
   edit: GroupEdit,
@@ -35,10 +35,11 @@ async function alreadyStarted(
 /** A member who may not edit starts a saved timer as it stands. */
 async function permittedTimer(
   edit: GroupEdit,
-  asked: CountdownFields,
+  requested: CountdownFields,
 ): Promise<TimerFields> {
-  if (mayEdit(edit.member.role, edit.group.editPolicy)) return asked;
-  const preset = asked.presetId && (await edit.find("presets", asked.presetId));
+  if (mayEdit(edit.member.role, edit.group.editPolicy)) return requested;
+  const preset =
+    requested.presetId && (await edit.find("presets", requested.presetId));
   if (!preset)
     throw new Refusal(
       "forbidden",
@@ -48,31 +49,33 @@ async function permittedTimer(
 }
 
 export const countdownHandlers = {
-  startCountdown: writing(async ({ groupId, ...asked }, write) => {
-    const edit = await openGroup(write, groupId);
-    const started = await alreadyStarted(edit, asked);
-    if (started) return started;
+  startCountdown: createGroupWrite(
+    ({ id }) => ({ countdowns: id }),
+    async ({ groupId, ...requested }, edit) => {
+      const started = await alreadyStarted(edit, requested);
+      if (started) return started;
 
-    const timer = await permittedTimer(edit, asked);
-    await edit.admit("countdowns", asked.id);
-    const startAtUtc = Math.min(asked.startAtUtc, write.now);
-    const countdown = startCountdown(
-      { ...asked, ...timer, startAtUtc },
-      groupId,
-      edit.member.id,
-    );
-    const { id, label, durationSec } = edit.put("countdowns", countdown);
-    edit.log("countdown_started", id, { label, durationSec });
-    return countdown;
-  }),
+      const timer = await permittedTimer(edit, requested);
+      await edit.admit("countdowns", requested.id);
+      const startAtUtc = Math.min(requested.startAtUtc, edit.write.now);
+      const countdown = startCountdown(
+        { ...requested, ...timer, startAtUtc },
+        groupId,
+        edit.member.id,
+      );
+      const { id, label, durationSec } = edit.put("countdowns", countdown);
+      edit.log("countdown_started", id, { label, durationSec });
+      return countdown;
+    },
+  ),
 
-  changeCountdown: writing(
-    async ({ groupId, id, expectedVersion, action, at }, write) => {
-      const edit = await openGroup(write, groupId);
-      const held = await edit.find("countdowns", id);
-      if (!held)
+  changeCountdown: createGroupWrite(
+    ({ id }) => ({ countdowns: id }),
+    async ({ id, expectedVersion, action, at }, edit) => {
+      const current = await edit.find("countdowns", id);
+      if (!current)
         throw new Refusal("not_found", "The group has no such countdown.");
-      if (!mayManage(edit.member, edit.group.editPolicy, held.startedBy)) {
+      if (!mayManage(edit.member, edit.group.editPolicy, current.startedBy)) {
         throw new Refusal(
           "forbidden",
           "Only its starter and editors can change a countdown.",
@@ -80,9 +83,13 @@ export const countdownHandlers = {
       }
 
       const cancels = action === "cancel";
-      if (cancels && held.state === "cancelled") return held;
-      const next = changeCountdown(held, action, Math.min(at, write.now));
-      if (!next || (!cancels && held.version !== expectedVersion)) {
+      if (cancels && current.state === "cancelled") return current;
+      const next = changeCountdown(
+        current,
+        action,
+        Math.min(at, edit.write.now),
+      );
+      if (!next || (!cancels && current.version !== expectedVersion)) {
         throw new Refusal("stale_version", "The countdown has changed since.");
       }
       edit.put("countdowns", next);

@@ -66,18 +66,20 @@ export async function waitUntil(check, timeoutMs = 10_000) {
   throw new Error(`Timed out after ${timeoutMs} ms waiting for ${check}`);
 }
 
-/** Holds a group's lock, so that writes queue behind it in a known order. */
-export async function holdGroup(t, server, groupId) {
-  const holder = new pg.Client(server.databaseUrl);
-  await holder.connect();
-  t.after(() => holder.end());
-  await holder.query("begin");
-  await holder.query("select from groups where id = $1 for update", [groupId]);
-  const waiting =
+/** Locks one row of `table`, so that writes queue behind it in a known order. */
+export async function lockRow(t, server, table, id) {
+  const connection = new pg.Client(server.databaseUrl);
+  await connection.connect();
+  t.after(() => connection.end());
+  await connection.query("begin");
+  await connection.query(`select from ${table} where id = $1 for update`, [id]);
+  const blockedSql =
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
   return {
-    waiters: (count) =>
-      waitUntil(async () => (await server.query(waiting)).length === count),
-    release: () => holder.query("commit"),
+    waitForBlocked: (expectedCount) =>
+      waitUntil(
+        async () => (await server.query(blockedSql)).length === expectedCount,
+      ),
+    release: () => connection.query("commit"),
   };
 }
