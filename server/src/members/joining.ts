@@ -31,10 +31,11 @@ export const joiningHandlers = {
       if (await edit.find("members", profileId)) return edit.group;
 
       await addMember(edit, "member");
-      for (const { id: alarmId } of await edit.list(
-        "alarms",
-        sql`id = any (${optOut})`,
-      )) {
+      const alarms =
+        optOut.length > 0
+          ? await edit.list("alarms", sql`id = any (${optOut})`)
+          : [];
+      for (const { id: alarmId } of alarms) {
         edit.put("choices", optedOut(alarmId, profileId));
       }
       edit.log("member_joined", null, {});

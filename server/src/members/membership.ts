@@ -5,17 +5,15 @@ import type { Database } from "../database/tables.ts";
 import { askToSync } from "../feed/notices.ts";
 import type { GroupEdit } from "../groups/groupEdit.ts";
 
-async function countMemberships(
-  db: Database,
-  column: "group_id" | "profile_id",
-  id: string,
-) {
-  const { count } = await db
-    .selectFrom("memberships")
-    .select(db.fn.countAll<number>().as("count"))
-    .where(column, "=", id)
+function countMemberships(db: Database, profileId: string, groupId: string) {
+  const buildCount = (column: "group_id" | "profile_id", id: string) =>
+    sql<number>`(select count(*) from memberships where ${sql.ref(column)} = ${id})`;
+  return db
+    .selectNoFrom([
+      buildCount("profile_id", profileId).as("groupCount"),
+      buildCount("group_id", groupId).as("memberCount"),
+    ])
     .executeTakeFirstOrThrow();
-  return count;
 }
 
 /** Adds the caller. Their profile and the group are both locked, so both counts hold. */
@@ -23,15 +21,18 @@ export async function addMember(edit: GroupEdit, role: Role): Promise<void> {
   const { db, now, caller } = edit.write;
   const { profileId: id, displayName, zone } = caller;
   const { groupsPerProfile, membersPerGroup } = limits;
-  if ((await countMemberships(db, "profile_id", id)) >= groupsPerProfile) {
+  const { groupCount, memberCount } = await countMemberships(
+    db,
+    id,
+    edit.group.id,
+  );
+  if (groupCount >= groupsPerProfile) {
     throw new Refusal(
       "too_many_groups",
       `You can be in at most ${groupsPerProfile} groups.`,
     );
   }
-  if (
-    (await countMemberships(db, "group_id", edit.group.id)) >= membersPerGroup
-  ) {
+  if (memberCount >= membersPerGroup) {
     throw new Refusal(
       "group_full",
       `A group holds at most ${membersPerGroup} members.`,
