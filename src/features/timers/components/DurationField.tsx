@@ -77,13 +77,11 @@ export function DurationField({
               ]}
               testID={`timer-${name}-${unit}`}
             />
-            <QuietText
-              aria-hidden
-              maxFontSizeMultiplier={1.3}
-              style={styles.unit}
-            >
-              {t(`timers.units.long.${unit}`)}
-            </QuietText>
+            <View aria-hidden>
+              <QuietText maxFontSizeMultiplier={1.3} style={styles.unit}>
+                {t(`timers.units.long.${unit}`)}
+              </QuietText>
+            </View>
           </View>
         ))}
       </View>
