@@ -1,4 +1,5 @@
 import { fixedDigitSize } from "../../src/components/Digits";
+import { maximumTitleScale } from "../../src/components/Screen";
 
 /** Icons, avatars and the tab bar's labels keep their size on a phone too. */
 const fixedText =
@@ -44,9 +45,11 @@ export function setTextScale(scale: number) {
     delete text.dataset.scaled;
   if (scale === 1) return;
   scaleRule.textContent = `[data-scaled=true] {
-    font-size: calc(var(--size) * ${scale}) !important;
-    line-height: calc(var(--line) * ${scale}) !important;
-  }`;
+    --scale: ${scale};
+    font-size: calc(var(--size) * var(--scale)) !important;
+    line-height: calc(var(--line) * var(--scale)) !important;
+  }
+  [data-testid=screen-title] { --scale: ${Math.min(scale, maximumTitleScale)}; }`;
   markText();
   newText.observe(document.body, { childList: true, subtree: true });
 }

@@ -16,6 +16,9 @@ import { useColors } from "../theme/theme";
 import { IconButton } from "./IconButton";
 import { OfflineBanner } from "./OfflineBanner";
 
+/** Limits the title's font scale, so that it fits beside the app bar's buttons. */
+export const maximumTitleScale = 1.5;
+
 interface ScreenProps {
   title: string;
   testID: string;
@@ -68,7 +71,8 @@ export function Screen({
           role="heading"
           variant={isTab ? "headlineSmall" : "titleLarge"}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={maximumTitleScale}
+          testID="screen-title"
           style={[styles.title, isTab && styles.tabTitle]}
         >
           {title}
