@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   duration: {
     flexDirection: "row",
     justifyContent: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     marginBottom: spacing.xs,
   },
   part: { flexDirection: "row", alignItems: "baseline", gap: 2 },
