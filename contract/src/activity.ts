@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { type Alarm, wallTimeOf } from "./alarm.ts";
-import { Counter, Id, Instant, WallTime, ZoneId } from "./fields.ts";
+import { Counter, Id, Instant, IsoDate, WallTime, ZoneId } from "./fields.ts";
 import type { AlarmResponse } from "./response.ts";
 
 /** It carries the words that its sentence needs, so it reads after its target is gone. */
@@ -37,6 +37,10 @@ export const ActivityEvent = v.object({
     formerTime: v.optional(WallTime),
     /** Present when an edit switched it on or off for everyone. */
     enabled: v.optional(v.boolean()),
+    /** Present when an edit paused it for everyone. Null when an edit removed the pause. */
+    pausedUntil: v.optional(v.nullable(IsoDate)),
+    /** Present when an edit skipped the ring on this date for everyone. */
+    skippedDate: v.optional(IsoDate),
     action: v.optional(v.picklist(["dismissed", "up"])),
     durationSec: v.optional(v.number()),
     /** The member did not leave by choice. */
@@ -52,6 +56,9 @@ export function alarmDetail(
 ): ActivityEvent["detail"] {
   const time = wallTimeOf(alarm);
   const formerTime = wallTimeOf(former);
+  const skippedDate = alarm.skipDates.find(
+    (date) => !former.skipDates.includes(date),
+  );
   return {
     label: alarm.label,
     time,
@@ -59,6 +66,10 @@ export function alarmDetail(
       alarm.groupZone && { zone: alarm.groupZone }),
     ...(formerTime !== time && { formerTime }),
     ...(former.enabled !== alarm.enabled && { enabled: alarm.enabled }),
+    ...(former.pausedUntil !== alarm.pausedUntil && {
+      pausedUntil: alarm.pausedUntil,
+    }),
+    ...(skippedDate && { skippedDate }),
   };
 }
 

@@ -29,6 +29,16 @@ export function alarms(world) {
     );
   });
 
+  test("an edit's event names a new pause, a removed pause and a newly skipped date", async () => {
+    const { owner } = await world.group();
+    const { id } = await owner.putAlarm();
+    await owner.putAlarm({ id, expectedVersion: 1, pausedUntil: "2027-02-01" });
+    await owner.putAlarm({ id, expectedVersion: 2, skipDates: ["2027-01-12"] });
+    const [skipEvent, pauseEvent] = await owner.events();
+    has(pauseEvent.detail, { pausedUntil: "2027-02-01" });
+    has(skipEvent.detail, { pausedUntil: null, skippedDate: "2027-01-12" });
+  });
+
   test("the events of a group-zone alarm carry its zone", async () => {
     const { owner } = await world.group();
     const alarm = await owner.putAlarm({
