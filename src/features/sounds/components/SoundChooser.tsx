@@ -6,7 +6,7 @@ import { SectionedList } from "../../../components/SectionedList";
 import { useSelector } from "../../../hooks/useSelector";
 import { isSupporter } from "../../profile/services/purchase";
 import { useSoundPreview } from "../hooks/useSoundPreview";
-import { shelvesOf, soundName } from "../services/library";
+import { selectSoundSections, soundName } from "../services/library";
 import { AddSoundRow } from "./AddSoundRow";
 import { PlayMark } from "./PlayMark";
 
@@ -47,7 +47,9 @@ export function SoundChooser({
 }: SoundChooserProps) {
   const { t } = useTranslation();
   const { playing, play, stop } = useSoundPreview();
-  const shelves = useSelector((state) => shelvesOf(t, state, groupId));
+  const sections = useSelector((state) =>
+    selectSoundSections(t, state, groupId),
+  );
   const mayAdd = useSelector(isSupporter) || groupId === null;
 
   function choose(soundId: string) {
@@ -65,11 +67,11 @@ export function SoundChooser({
       testID="sound-chooser"
     >
       <SectionedList
-        sections={shelves.map((shelf) => ({
-          key: shelf.key,
-          title: shelf.title,
+        sections={sections.map((section) => ({
+          key: section.key,
+          title: section.title,
           rows: [
-            ...shelf.soundIds.map((id) => (
+            ...section.soundIds.map((id) => (
               <SoundOption
                 key={id}
                 soundId={id}
@@ -78,7 +80,7 @@ export function SoundChooser({
                 onPress={() => choose(id)}
               />
             )),
-            mayAdd && shelf.groupId === groupId && (
+            mayAdd && section.groupId === groupId && (
               <AddSoundRow key="add" groupId={groupId} onAdded={onChange} />
             ),
           ],

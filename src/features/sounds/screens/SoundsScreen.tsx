@@ -9,17 +9,22 @@ import { isSupporter } from "../../profile/services/purchase";
 import { AddSoundRow } from "../components/AddSoundRow";
 import { ListedSound } from "../components/ListedSound";
 import { useSoundPreview } from "../hooks/useSoundPreview";
-import { type Shelf, shelvesOf } from "../services/library";
+import { selectSoundSections, type SoundSection } from "../services/library";
 
 export function SoundsScreen({ route }: ScreenProps<"Sounds">) {
   const { t } = useTranslation();
   const { playing, play, stop } = useSoundPreview();
   const supporter = useSelector(isSupporter);
-  const shelves = useSelector((state) =>
-    shelvesOf(t, state, route.params?.groupId ?? null),
+  const sections = useSelector((state) =>
+    selectSoundSections(t, state, route.params?.groupId ?? null),
   );
 
-  const sectionOf = ({ key, title, soundIds, groupId }: Shelf) => ({
+  const buildListSection = ({
+    key,
+    title,
+    soundIds,
+    groupId,
+  }: SoundSection) => ({
     key,
     title,
     rows: [
@@ -41,13 +46,17 @@ export function SoundsScreen({ route }: ScreenProps<"Sounds">) {
     <Screen title={t("sounds.title")} scroll={false} testID="sounds">
       <SectionedList
         sections={[
-          ...shelves.filter((shelf) => "groupId" in shelf).map(sectionOf),
+          ...sections
+            .filter((section) => "groupId" in section)
+            .map(buildListSection),
           !supporter && {
             key: "unlock",
             apart: true,
             rows: [<UnlockPrompt key="prompt" />],
           },
-          ...shelves.filter((shelf) => !("groupId" in shelf)).map(sectionOf),
+          ...sections
+            .filter((section) => !("groupId" in section))
+            .map(buildListSection),
         ]}
       />
     </Screen>

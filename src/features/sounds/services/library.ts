@@ -13,7 +13,7 @@ import type { State } from "../../../models/State";
 export type AddedSound = PersonalSound & Partial<Sound>;
 
 /** The built-in sounds, my own, or a group's. */
-export interface Shelf {
+export interface SoundSection {
   key: string;
   title: string;
   soundIds: string[];
@@ -59,12 +59,12 @@ const idsByName = memoise((sounds: Record<string, AddedSound>) =>
     .map(({ id }) => id),
 );
 
-/** The sounds that something of this group, or with null something personal, can use. */
-export function shelvesOf(
+/** The sounds available to an alarm or timer of `groupId`, which is null for a personal one. */
+export function selectSoundSections(
   t: TFunction,
   state: State,
   groupId: string | null,
-): Shelf[] {
+): SoundSection[] {
   const own = {
     key: "own",
     title: t("sounds.shelves.own"),
@@ -79,13 +79,11 @@ export function shelvesOf(
       soundIds: idsByName(sounds),
       groupId: group.id,
     }));
-  return [
-    {
-      key: "builtin",
-      title: t("sounds.shelves.builtin"),
-      soundIds: [...builtinSounds],
-    },
-    ...(groupId === null ? [own] : []),
-    ...shared,
-  ];
+  const builtin = {
+    key: "builtin",
+    title: t("sounds.shelves.builtin"),
+    soundIds: [...builtinSounds],
+  };
+  // The built-in sounds fill a small screen, so the section that accepts new sounds comes first.
+  return groupId === null ? [own, builtin, ...shared] : [...shared, builtin];
 }
