@@ -2,7 +2,8 @@ import { type TurboModule, TurboModuleRegistry } from "react-native";
 
 export interface Spec extends TurboModule {
   /**
-   * Writes at most `maxSeconds` of `inputPath` to `outputPath` as 16-bit PCM in a CAF container.
+   * Writes `inputPath` to `outputPath` as a 16-bit PCM WAV file. A longer input is truncated to
+   * `maxSeconds`, and a shorter one is repeated as many whole times as fit.
    * Rejects, and leaves no file, if iOS cannot decode the input.
    */
   convertSound(

@@ -143,6 +143,14 @@ describe("with AlarmKit", () => {
     expect(alarmKit.alarms.has(alarm.entryId)).toBe(false);
   });
 
+  test("an alarm that ended without an intent rings again when the app next runs", async () => {
+    const [alarm] = listAlarms();
+    alarmKit.alarms.delete(alarm.entryId);
+    jest.setSystemTime(alarm.at + 60_000);
+    await changeAppState("active");
+    expect(listAlarms()[0]).toMatchObject({ entryId: alarm.entryId, at: Date.now() + 3000 });
+  });
+
   test("a time zone change moves the alarms", async () => {
     native.RNLocalize.getTimeZone.mockReturnValue("Europe/Athens");
     emitSystemChange();

@@ -49,7 +49,7 @@ test("prepare converts a sound once, to less than 30 s in Library/Sounds", async
   await sound.prepare(path);
   await sound.prepare(path);
   expect(nativeSoundConverter.convertSound.mock.calls).toEqual([
-    [path, `${alertSoundDirectory}/song.mp3.caf`, 29.5],
+    [path, `${alertSoundDirectory}/song.mp3.wav`, 29.5],
   ]);
 });
 
@@ -62,7 +62,7 @@ test("a ring uses the converted copy of its sound", async () => {
   const path = writeSoundFile("song.mp3");
   await sound.prepare(path);
   await scheduler.add(buildRingEntry("a", { sound: { path } }));
-  expect(alarmKit.alarms.get("a").soundName).toBe("song.mp3.caf");
+  expect(alarmKit.alarms.get("a").soundName).toBe("song.mp3.wav");
 });
 
 test("a ring whose sound has no converted copy uses the default sound", async () => {
@@ -77,7 +77,26 @@ test("only the copy of a deleted sound is deleted", async () => {
   await sound.prepare(writeSoundFile("song.mp3"));
   await files.remove(deletedPath);
   await deleteOrphanedAlertSounds();
-  expect(fs.readdirSync(alertSoundDirectory)).toEqual(["song.mp3.caf"]);
+  expect(fs.readdirSync(alertSoundDirectory)).toEqual(["song.mp3.wav"]);
+});
+
+test("a built-in sound is extended to the length of a notification sound", async () => {
+  await scheduler.add(buildRingEntry("a", { sound: { builtin: "harp" } }));
+  expect(nativeSoundConverter.convertSound.mock.calls).toEqual([
+    [expect.stringMatching(/assets\/sounds\/harp\.wav$/), `${alertSoundDirectory}/harp.wav`, 29.5],
+  ]);
+});
+
+test("a ring uses the bundled file if a built-in sound cannot be converted", async () => {
+  nativeSoundConverter.convertSound.mockRejectedValueOnce(new Error("No space left on device"));
+  await scheduler.add(buildRingEntry("a", { sound: { builtin: "harp" } }));
+  expect(alarmKit.alarms.get("a").soundName).toBe("harp.wav");
+});
+
+test("the copy of a built-in sound is not deleted as an orphan", async () => {
+  await scheduler.add(buildRingEntry("a", { sound: { builtin: "harp" } }));
+  await deleteOrphanedAlertSounds();
+  expect(fs.readdirSync(alertSoundDirectory)).toEqual(["harp.wav"]);
 });
 
 test("vibration repeats until it is turned off", () => {

@@ -1,10 +1,9 @@
-import { MainBundlePath } from "@dr.pogodin/react-native-fs";
 import { Vibration } from "react-native";
 import Sound from "react-native-sound";
 
 import { toFileUri } from "../fileUri";
 import type { AudioOutput } from "../soundPlayer";
-import { convertAlertSound, getBuiltinFileName } from "./alertSounds";
+import { convertAlertSound, getBuiltinPath } from "./alertSounds";
 
 /** On iOS each value is the delay before a vibration of fixed length. */
 const vibrationPatternMs = [0, 1200];
@@ -18,7 +17,7 @@ export function createAudioOutput(): AudioOutput {
     locate: (source) =>
       toFileUri(
         "builtin" in source
-          ? `${MainBundlePath}/${getBuiltinFileName(source.builtin)}`
+          ? getBuiltinPath(source.builtin)
           : source.path,
       ),
     async open(volume) {

@@ -5,7 +5,7 @@ import type { RingEntry, ScheduleEntry, Scheduler } from "../../scheduler";
 import { createClock } from "../clock";
 import { listTriggerEntries } from "../notifee/notifeeLists";
 import { buildAlarmRequest, parseRingEntry } from "./alarmKitEntries";
-import { getAlertSoundName } from "./alertSounds";
+import { prepareAlertSound } from "./alertSounds";
 import type { NotificationCenter } from "./notificationCenter";
 import {
   buildLocalContent,
@@ -35,7 +35,7 @@ export function createScheduler(center: NotificationCenter): Scheduler {
   }
 
   async function addRing(entry: RingEntry) {
-    const soundName = await getAlertSoundName(entry.alert.sound);
+    const soundName = await prepareAlertSound(entry.alert.sound);
     if (await isAlarmKitAuthorized()) {
       await NativeAlarmKit.scheduleAlarm(buildAlarmRequest(entry, soundName));
       // The entry was a trigger if it was added before AlarmKit was authorized.

@@ -32,6 +32,6 @@ export const nativeSound = {
 export const nativeSoundConverter = {
   convertSound: jest.fn(async (inputPath, outputPath) => {
     if (!isDecodable(inputPath)) throw new Error("Unsupported file type");
-    writeFileSync(outputPath, "caff");
+    writeFileSync(outputPath, "RIFF");
   }),
 };
