@@ -18,7 +18,7 @@ interface NativeCellPreviewProps {
 }
 
 const digitColorNames = {
-  text: "onSurfaceVariant",
+  text: "primary",
   clock: "onSurface",
   countdown: "primary",
 } as const;

@@ -9,7 +9,6 @@
     <TextView
         style="@style/WidgetDigits"
         android:id="@+id/widget_text"
-        android:textColor="@color/widget_on_surface_variant"
         android:visibility="gone" />
 
     <TextClock
