@@ -107,6 +107,14 @@ test("a trigger rings, snoozes and is dismissed from its notification", async ()
   expect(ringTriggers()).toHaveLength(7);
 });
 
+test("a button's broadcast dismisses the ring", async () => {
+  await fireTrigger(reachNextRing());
+  const target = ringShown().android.tag;
+  await runTask("SystemEvent", { type: "action", action: "dismiss", target });
+  expect(heard()).toEqual([]);
+  expect(ringShown()).toBeUndefined();
+});
+
 test("a ring whose trigger went unheard is still claimed, so the backstop does not double it", async () => {
   const id = reachNextRing();
   triggers.delete(id);

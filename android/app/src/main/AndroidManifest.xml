@@ -79,6 +79,10 @@
       </activity>
 
       <receiver
+        android:name=".ringing.RingActionReceiver"
+        android:exported="false" />
+
+      <receiver
         android:name=".headless.SystemEventReceiver"
         android:exported="false">
         <intent-filter>

@@ -75,6 +75,29 @@ test("a button answers its own ring, and the phone stays awake for the other", a
   expect(native.WakeLockAndroid.held).toBe(true);
 });
 
+describe("buttons that need no unlock", () => {
+  const { redirectActions } = native.RingingAndroid;
+
+  test("replace those of a ring's notification", async () => {
+    await presenter.present([school]);
+    expect(redirectActions.mock.calls).toEqual([[school.target, ["snooze", "dismiss"]]]);
+  });
+
+  test("are requested again if Android has not listed the notification yet", async () => {
+    redirectActions.mockResolvedValueOnce(false);
+    await presenter.present([school]);
+    expect(redirectActions).toHaveBeenCalledTimes(2);
+  });
+
+  test("cannot prevent a ring from showing", async () => {
+    const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+    redirectActions.mockRejectedValueOnce(new Error("SecurityException"));
+    await presenter.present([school, tea]);
+    expect(titles()).toEqual(["School", "Tea"]);
+    warn.mockRestore();
+  });
+});
+
 test("a ring still shows when Android refuses the service", async () => {
   const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
   nativeNotifee.displayNotification.mockRejectedValueOnce(new Error("ForegroundServiceStartNotAllowedException"));

@@ -92,6 +92,9 @@ export const native = Object.assign(NativeModules, {
     releaseAlarmStream: jest.fn(),
     vibrate: jest.fn(),
     setRinging: jest.fn(),
+    redirectActions: jest.fn(async (target) =>
+      [...displayed.values()].some(({ android }) => android.tag === target),
+    ),
   },
   WakeLockAndroid: {
     held: false,

@@ -37,9 +37,10 @@ export const nativeNotifee = {
   },
   getDisplayedNotifications: async () =>
     [...displayed.values()].map((notification) => ({ notification })),
-  async cancelAllNotificationsWithIds(ids, type) {
+  async cancelAllNotificationsWithIds(ids, type, tag) {
     for (const id of ids) {
-      if (type !== triggersOnly) displayed.delete(id);
+      if (type !== triggersOnly && displayed.get(id)?.android.tag === tag)
+        displayed.delete(id);
       if (type !== displayedOnly) triggers.delete(id);
     }
   },

@@ -13,8 +13,6 @@ import { createScheduler } from "./scheduler";
 import { createWakeLock } from "./wakeLock";
 import { createAndroidWidgets, type RenderNextAlarmWidget } from "./widgets";
 
-type Broadcast = { type: "boot" | "update" | "changed" };
-
 export function createAndroid(context: OsContext, renderNextAlarmWidget: RenderNextAlarmWidget): PhoneOs {
   const ensureChannels = createChannels(context);
   const service = createForegroundService(ensureChannels);
@@ -40,9 +38,7 @@ export function createAndroid(context: OsContext, renderNextAlarmWidget: RenderN
       widgets.registerTask(handle);
       AppRegistry.registerHeadlessTask(
         "SystemEvent",
-        () =>
-          ({ type }: Broadcast) =>
-            handle({ type }),
+        () => handle,
       );
       AppRegistry.registerHeadlessTask(
         "ClockRequest",

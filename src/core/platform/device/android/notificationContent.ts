@@ -73,6 +73,7 @@ export function ringContent(alert: Alert): Notification {
     "ringing",
     { ...alert, id: ringIdPrefix + alert.target },
     {
+      tag: alert.target,
       category: AndroidCategory.ALARM,
       visibility: AndroidVisibility.PUBLIC,
       ongoing: true,
