@@ -63,6 +63,7 @@ describe("the picker", () => {
         uri: "content://1",
         name: "../Früh.MP3",
         type: "audio/mpeg",
+        nativeType: "audio/mpeg",
         size: null,
       },
     ]);
