@@ -46,6 +46,19 @@ describe("feed sentences", () => {
     ]);
   });
 
+  it("describe a skip or a pause for everyone", async () => {
+    const { anna, ben, groupId } = await createNamedFamily();
+    const id = await addAlarm(anna, groupId);
+    await editAlarm(anna, id, { skipDates: ["2027-01-12"] });
+    await editAlarm(anna, id, { pausedUntil: "2027-01-25" });
+    await editAlarm(anna, id, { pausedUntil: null });
+    expect(await readFeed(ben, groupId, 3)).toEqual([
+      "Anna skipped School on Tue, Jan 12 for everyone",
+      "Anna paused School until Mon, Jan 25 for everyone",
+      "Anna ended the pause of School, set for 07:00",
+    ]);
+  });
+
   it("tell getting up from dismissing", async () => {
     const family = await createNamedFamily();
     const { anna, ben, groupId } = family;

@@ -11,7 +11,10 @@ function getSentenceKey({ type, detail }: ActivityEvent) {
     case "alarm_edited":
       if (detail.enabled === false) return "alarm_off";
       if (detail.enabled) return "alarm_on";
-      return detail.formerTime ? "alarm_moved" : type;
+      if (detail.formerTime) return "alarm_moved";
+      if (detail.pausedUntil) return "alarm_paused";
+      if (detail.pausedUntil === null) return "alarm_resumed";
+      return detail.skippedDate ? "alarm_skipped" : type;
     case "answered":
       return detail.action ?? "dismissed";
     case "member_left":
@@ -43,6 +46,7 @@ export function describeEvent(
   const format = createFormat(t, uses24h(state));
   const formatTime = (wallTime?: string) =>
     wallTime && format.time(timeOfDay(wallTime));
+  const date = detail.pausedUntil ?? detail.skippedDate;
   const sentence = t(`groups.events.${getSentenceKey(event)}`, {
     name: actorOf(state, event)?.displayName ?? t("groups.events.formerMember"),
     label:
@@ -54,6 +58,7 @@ export function describeEvent(
       ),
     time: formatTime(detail.time),
     formerTime: formatTime(detail.formerTime),
+    date: date && format.date(date),
     duration: detail.durationSec && format.duration(detail.durationSec),
   });
 
