@@ -16,7 +16,12 @@ import {
   tea,
   until,
 } from "../../core/ringing/scene";
-import { createFamily, createScene, stateOf } from "../../core/sync/scene";
+import {
+  createFamily,
+  createScene,
+  setOffline,
+  stateOf,
+} from "../../core/sync/scene";
 
 const twoRounds = {
   durationSec: 3300,
@@ -66,6 +71,17 @@ describe("a personal timer", () => {
     await changeTimer(phone.core, id, "resume");
     await until(phone, "07:11");
     expect(rang(phone)).toEqual(["07:10"]);
+  });
+
+  it("gains no time from pauses between whole seconds", async () => {
+    const { phone, id } = await startPersonalTimer();
+    for (let pauseCount = 0; pauseCount < 10; pauseCount++) {
+      await phone.time.advance(900);
+      await changeTimer(phone.core, id, "pause");
+      await changeTimer(phone.core, id, "resume");
+    }
+    await until(phone, "06:11");
+    expect(phone.rings).toMatchObject([{ from: instant("06:10") }]);
   });
 
   it("rings every phase again after a reset", async () => {
@@ -157,7 +173,7 @@ describe("the timer notification", () => {
     await until(phone, "06:25:01");
     expect(getNotifications(phone)).toMatchObject([
       {
-        body: "Break after round 1 of 2 · Ends at 06:55",
+        body: "Break after round 1 of 2 · Last round ends at 06:55",
         ticker: { at: instant("06:30") },
       },
     ]);
@@ -205,6 +221,20 @@ describe("a group countdown", () => {
     expect(getNotifications(ben)).toEqual([]);
     await until(ben, "06:11");
     expect(rang(ben)).toEqual(["06:10"]);
+  });
+
+  it("leaves no running notification when a late pause moves an end that has rung", async () => {
+    const { anna, ben, id } = await startGroupCountdown();
+    dismissEverything(anna);
+    await setOffline(ben);
+    await changeTimer(ben.core, id, "pause");
+    await until(anna, "06:15");
+    await changeTimer(ben.core, id, "resume");
+    await setOffline(ben, false);
+    await until(anna, "06:16");
+    anna.kill();
+    await until(anna, "06:26");
+    expect([rang(anna), getNotifications(anna)]).toEqual([["06:10"], []]);
   });
 
   it("leaves no running notification after a silent end with the app closed", async () => {

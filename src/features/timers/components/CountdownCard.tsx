@@ -21,8 +21,8 @@ import { useSelector } from "../../../hooks/useSelector";
 import { night, sunrise } from "../../../theme/colors";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
-import { changeTimer, isReset } from "../services/countdowns";
-import { formatTimerTitle } from "../services/timerText";
+import { changeTimer, isReset, isRingSuppressed } from "../services/countdowns";
+import { formatEndTime, formatTimerTitle } from "../services/timerText";
 import { CountdownActions } from "./CountdownActions";
 import { CountdownDigits } from "./CountdownDigits";
 import { CountdownProgress } from "./CountdownProgress";
@@ -47,7 +47,7 @@ function CountdownCardContent({
   const format = useFormat();
   const attempt = useAttempt();
   const { id, groupId, startedBy } = countdown;
-  const { groupName, starter, mayManage, left, unshared, endTime } =
+  const { groupName, starter, mayManage, left, suppressed, unshared, endTime } =
     useSelector((state) => {
       const group = groupId ? state.groups[groupId] : undefined;
       const { hour, minute } = localTime(
@@ -59,6 +59,7 @@ function CountdownCardContent({
         starter: (startedBy && group?.members[startedBy]) || null,
         mayManage: mayManageIn(state, groupId, startedBy),
         left: hasLeft(state, id),
+        suppressed: isRingSuppressed(core, state, countdown),
         unshared: unsharedIdsOf(state).has(id),
         endTime: { hour, minute },
       };
@@ -75,8 +76,8 @@ function CountdownCardContent({
   const status = [
     paused
       ? t(ready ? "timers.ready" : "timers.paused")
-      : t("timers.endsAt", { time: format.time(endTime) }),
-    left && t("timers.wontRing"),
+      : formatEndTime(t, format, countdown, endTime),
+    suppressed && t("timers.wontRing"),
     unshared && t("timers.unshared"),
   ];
 

@@ -9,16 +9,14 @@ import * as v from "valibot";
 import type { Core } from "../../../core/core";
 import { maintainNotifications } from "../../../core/maintainNotifications";
 import type { LocalNotification } from "../../../core/platform/notifications";
-import { endsOf } from "../../../core/ringing/countdownEnds";
 import { phaseOf } from "../../../core/ringing/phases";
-import { hasLeft } from "../../../core/ringing/selectors";
 import { countdownsOf, mayManageIn } from "../../../core/sync/view";
 import { createFormat, formatDigits, uses24h } from "../../../core/time/format";
 import { localTime } from "../../../core/time/zones";
 import { tabLink } from "../../../models/routes";
 import type { State } from "../../../models/State";
-import { changeTimer, isReset } from "./countdowns";
-import { formatRound, formatTimerTitle } from "./timerText";
+import { changeTimer, isReset, isRingSuppressed } from "./countdowns";
+import { formatEndTime, formatRound, formatTimerTitle } from "./timerText";
 
 const idPrefix = "timer/";
 
@@ -37,19 +35,16 @@ function selectActions(
 }
 
 function needsNotification(
-  { time }: Core,
+  core: Core,
   state: State,
   countdown: Countdown,
 ): boolean {
-  if (!isLive(countdown, time.nowFor(countdown))) return false;
+  if (!isLive(countdown, core.time.nowFor(countdown))) return false;
   if (!countdown.groupId) return !isReset(countdown);
-  if (!state.settings.notifyCountdown || hasLeft(state, countdown.id))
-    return false;
-  // A phase that ends in quiet hours does not wake the app, so nothing would remove its notification.
-  const nextEnd = endsOf(state, countdown).find(
-    ({ ring }) => ring.at > time.steady(),
+  // An end without a ring does not wake the app, so nothing would remove its notification.
+  return (
+    state.settings.notifyCountdown && !isRingSuppressed(core, state, countdown)
   );
-  return !nextEnd?.silent;
 }
 
 function buildNotification(
@@ -72,7 +67,7 @@ function buildNotification(
       services.device.os === "android" &&
       formatRound(t, phase),
     isRunning
-      ? t("timers.endsAt", { time: format.time(endTime) })
+      ? formatEndTime(t, format, countdown, endTime)
       : t("timers.pausedAt", {
           left: formatDigits(Math.ceil(phase.remainingMs / 1000)),
         }),

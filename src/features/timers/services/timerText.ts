@@ -2,7 +2,7 @@ import type { TimerFields } from "@social-clock/contract";
 import type { TFunction } from "i18next";
 
 import type { Phase } from "../../../core/ringing/phases";
-import type { Format } from "../../../core/time/format";
+import type { Format, TimeOfDay } from "../../../core/time/format";
 import type { PersonalCountdown } from "../../../models/Countdown";
 
 type Timer = TimerFields & Pick<PersonalCountdown, "began">;
@@ -33,6 +33,18 @@ export function formatTimerDuration(
         rest: format.duration(rounds.breakSec),
       })
     : format.duration(durationSec);
+}
+
+/** "Ends at 07:30". The text for rounds names the last round, because the digits beside it count one phase. */
+export function formatEndTime(
+  t: TFunction,
+  format: Format,
+  { rounds }: Timer,
+  endTime: TimeOfDay,
+): string {
+  return t(rounds ? "timers.rounds.endsAt" : "timers.endsAt", {
+    time: format.time(endTime),
+  });
 }
 
 /** "Round 2 of 4", or "Break after round 2 of 4". */
