@@ -1,12 +1,21 @@
-import type { Member } from "@social-clock/contract";
+import { limits, type Member } from "@social-clock/contract";
 
 import { memoise } from "../../../core/storage/selector";
 import type { State } from "../../../models/State";
 
+/** Zero-pads each number, so that "Crew 2" sorts before "Crew 10". */
+function getSortKey({ displayName }: Member): string {
+  return displayName
+    .toLowerCase()
+    .replace(/\d+/g, (digits) =>
+      digits.padStart(limits.displayNameLength, "0"),
+    );
+}
+
 /** Avoids `localeCompare`, for which Hermes creates a native collator on every call. */
 export function compareByName(a: Member, b: Member): number {
-  const first = a.displayName.toLowerCase();
-  const second = b.displayName.toLowerCase();
+  const first = getSortKey(a);
+  const second = getSortKey(b);
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
