@@ -58,6 +58,16 @@ describe("a purchase", () => {
     expect(isUnlocked(phone)).toBe(true);
   });
 
+  it("is not looked up in the store during a background fetch", async () => {
+    const { phone } = await createFixture();
+    await phone.core.handle({ type: "background" });
+    const getUnfinished = jest.spyOn(phone.core.services.billing, "unfinished");
+    await phone.core.handle({ type: "backgroundFetch" });
+    expect(getUnfinished).not.toHaveBeenCalled();
+    await phone.core.handle({ type: "foreground" });
+    expect(getUnfinished).toHaveBeenCalledTimes(1);
+  });
+
   it("is recorded, and only then finished, once the server is reachable again", async () => {
     const { scene, phone, account } = await createFixture();
     scene.backend.switches.unreachable = true;

@@ -59,6 +59,8 @@ export function recordLatePurchases(core: Core): void {
   const lane = createLane(core, "purchase", async () => {
     const { profile, live } = store.get();
     if (!profile || !live.online) return;
+    // Connecting starts the store's process, which a background fetch would do every 15 minutes.
+    if (!profile.pendingReceipt && !live.foreground) return;
     const receipt =
       profile.pendingReceipt ??
       (await services.billing.unfinished().catch(() => null));
