@@ -78,7 +78,9 @@ export function isExpired(
   return zones.every((zone) => ringsIn(alarm, zone, now, 1).length === 0);
 }
 
+// `groupId` is included because a new group's members date a one-off from `setAt`, in their own zones.
 const scheduleKeys = [
+  "groupId",
   "hour",
   "minute",
   "repeatDays",
