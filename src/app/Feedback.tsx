@@ -7,6 +7,7 @@ import { Portal, Snackbar, Text } from "react-native-paper";
 import { questionAtom, toastAtom } from "../atoms/feedbackAtoms";
 import { Button } from "../components/Button";
 import { Dialog } from "../components/Dialog";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useCore } from "../hooks/useCore";
 import { useAttempt } from "../hooks/useFeedback";
 import { undoMs } from "../models/Outbox";
@@ -14,7 +15,8 @@ import { column, touchSize } from "../theme/spacing";
 
 export function ToastHost() {
   const { t } = useTranslation();
-  const { clock } = useCore().services;
+  const { services, store } = useCore();
+  const { clock, device } = services;
   const attempt = useAttempt();
   const [toast, setToast] = useAtom(toastAtom);
 
@@ -22,6 +24,17 @@ export function ToastHost() {
     () => (toast ? clock.after(undoMs, () => setToast(null)) : undefined),
     [clock, toast, setToast],
   );
+
+  // A held shared deletion is sent when the app leaves the foreground, which ends its Undo.
+  useEffect(() => {
+    if (!toast?.undo) return undefined;
+    return store.subscribe(({ live }) => {
+      if (!live.foreground) setToast(null);
+    });
+  }, [store, toast, setToast]);
+
+  // On Android, the Snackbar is a live region.
+  useAnnouncement(device.os === "ios" ? toast?.text : undefined);
 
   if (!toast) return null;
   const { text, undo } = toast;

@@ -1,5 +1,5 @@
 import Slider from "@react-native-community/slider";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -38,14 +38,22 @@ export function SliderRow({
   const { t } = useTranslation();
   const colors = useColors();
   const [moved, setMoved] = useState<number | null>(null);
+  const isDragging = useRef(false);
   const shown = moved ?? value;
   const tint = disabled ? colors.outline : colors.primary;
 
-  async function commit(wanted: number) {
-    const next = Math.min(max, Math.max(min, wanted));
-    setMoved(next);
-    await onChange(next);
-    setMoved((latest) => (latest === next ? null : latest));
+  async function commitValue(requestedValue: number) {
+    const clampedValue = Math.min(max, Math.max(min, requestedValue));
+    isDragging.current = false;
+    setMoved(clampedValue);
+    await onChange(clampedValue);
+    setMoved((latest) => (latest === clampedValue ? null : latest));
+  }
+
+  // A screen reader or keyboard changes the value without any sliding event.
+  function handleValueChange(newValue: number) {
+    if (isDragging.current) setMoved(newValue);
+    else commitValue(newValue);
   }
 
   return (
@@ -61,7 +69,7 @@ export function SliderRow({
           icon="minus"
           label={t("common.less", { title })}
           disabled={disabled || shown <= min}
-          onPress={() => commit(shown - nudge)}
+          onPress={() => commitValue(shown - nudge)}
           testID={`${testID}-less`}
         />
         <Slider
@@ -77,8 +85,11 @@ export function SliderRow({
           step={1}
           tapToSeek
           disabled={disabled}
-          onValueChange={setMoved}
-          onSlidingComplete={commit}
+          onSlidingStart={() => {
+            isDragging.current = true;
+          }}
+          onValueChange={handleValueChange}
+          onSlidingComplete={commitValue}
           minimumTrackTintColor={tint}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={tint}
@@ -89,7 +100,7 @@ export function SliderRow({
           icon="plus"
           label={t("common.more", { title })}
           disabled={disabled || shown >= max}
-          onPress={() => commit(shown + nudge)}
+          onPress={() => commitValue(shown + nudge)}
           testID={`${testID}-more`}
         />
       </View>

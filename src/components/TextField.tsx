@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TextInput, type TextInputProps } from "react-native-paper";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { radius, spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
 
@@ -23,6 +24,9 @@ interface TextFieldProps<Form extends FieldValues, Parsed> extends Omit<
   testID: string;
 }
 
+/** Android keeps these in pasted text, although a single-line field draws them as spaces. */
+const lineBreaksAndTabs = /[\t\n\v\f\r\u2028\u2029]+/g;
+
 /** A form's text, with its error beside it. The contract's text rules get their message here; any other error brings its own. */
 export function TextField<Form extends FieldValues, Parsed>({
   control,
@@ -35,7 +39,7 @@ export function TextField<Form extends FieldValues, Parsed>({
   const { field, fieldState } = useController({ control, name });
   const { error } = fieldState;
 
-  function explain(type: string) {
+  function getErrorMessage(type: string) {
     if (type === "min_length") return t("common.field.empty");
     if (type === "max_code_points")
       return t("common.field.tooLong", {
@@ -44,6 +48,9 @@ export function TextField<Form extends FieldValues, Parsed>({
       });
     return type === "check" ? t("common.field.unprintable") : error?.message;
   }
+
+  const errorMessage = error && getErrorMessage(error.type);
+  useAnnouncement(errorMessage);
 
   return (
     <View>
@@ -54,18 +61,19 @@ export function TextField<Form extends FieldValues, Parsed>({
         {...input}
         ref={field.ref}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) =>
+          field.onChange(text.replace(lineBreaksAndTabs, " "))
+        }
         onBlur={field.onBlur}
         error={Boolean(error)}
       />
       {error && (
         <Text
           role="alert"
-          aria-live="polite"
           variant="bodyMedium"
           style={[styles.error, { color: colors.error }]}
         >
-          {explain(error.type)}
+          {errorMessage}
         </Text>
       )}
     </View>

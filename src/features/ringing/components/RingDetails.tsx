@@ -1,9 +1,9 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { titleOf } from "../../../core/ringing/texts";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useFormat } from "../../../hooks/useFormat";
 import { useSelector } from "../../../hooks/useSelector";
 import type { Occurrence } from "../../../models/Ledger";
@@ -27,9 +27,7 @@ export function RingDetails({ ring }: { ring: Occurrence }) {
   const status = formatRingStatus({ t, format, zone }, ring);
 
   // The overlay is not a navigation event, so screen readers do not announce it by themselves.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.details}>

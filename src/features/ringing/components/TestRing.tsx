@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
 import { QuietText } from "../../../components/QuietText";
 import { pendingTestRing } from "../../../core/ringing/selectors";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useCore } from "../../../hooks/useCore";
 import { useNow } from "../../../hooks/useNow";
 import { useSelector } from "../../../hooks/useSelector";
@@ -23,6 +24,8 @@ export function TestRing() {
         seconds: Math.max(1, Math.ceil((dueAt - now) / 1000)),
       })
     : t("ringing.check.test.start");
+  const hint = isPending ? t("ringing.check.test.lockHint") : undefined;
+  useAnnouncement(hint);
 
   return (
     <>
@@ -34,11 +37,7 @@ export function TestRing() {
         onPress={ringing.testRing}
         testID="test-ring"
       />
-      {isPending && (
-        <QuietText aria-live="polite" style={styles.hint}>
-          {t("ringing.check.test.lockHint")}
-        </QuietText>
-      )}
+      {hint && <QuietText style={styles.hint}>{hint}</QuietText>}
     </>
   );
 }

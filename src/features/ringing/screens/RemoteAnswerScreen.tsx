@@ -1,10 +1,11 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { titleOf } from "../../../core/ringing/texts";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useCore } from "../../../hooks/useCore";
 import { darkColors } from "../../../theme/colors";
 import { GroupBadge } from "../../alarms/components/GroupBadge";
@@ -30,10 +31,7 @@ export function RemoteAnswerScreen({
   const core = useCore();
   const { ring, member, groupName, notice } = answer;
   const title = formatAnswer(t, answer);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   useEffect(() => {
     const delayMs = Math.max(0, ring.at + autoCloseMs - core.time.steady());
