@@ -63,6 +63,9 @@ const styles = StyleSheet.create({
     minHeight: touchSize,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,
+    // Creates a background drawable on Android. Without one, Gesture Handler passes a touch
+    // on the padding to a pressable underneath.
+    borderRadius: radius.pill,
   },
   track: {
     width: 52,
