@@ -1,6 +1,8 @@
 import { type Core, createCore } from "../core/core";
 import type { Services } from "../core/platform/services";
 import { handleAlarmRequests } from "../features/alarms/services/alarmRequests";
+import { maintainHeldNotifications } from "../features/alarms/services/heldNotifications";
+import { notifyOfAlarmNotices } from "../features/alarms/services/noticeAlerts";
 import { requestPermissionsOnFirstLaunch } from "../features/alarms/services/permissions";
 import { announceGroupNews } from "../features/groups/services/notifications";
 import { clearLeftoverExports } from "../features/profile/services/exportProfile";
@@ -15,6 +17,8 @@ import { syncWidgets } from "../features/widgets/services/syncWidgets";
 const followers: ((core: Core) => void)[] = [
   requestPermissionsOnFirstLaunch,
   handleAlarmRequests,
+  maintainHeldNotifications,
+  notifyOfAlarmNotices,
   announceGroupNews,
   keepSoundFiles,
   recordLatePurchases,

@@ -11,6 +11,7 @@ import { useSelector } from "../../../hooks/useSelector";
 import { floatingClearance, spacing } from "../../../theme/spacing";
 import { AlarmListHeader } from "../components/AlarmListHeader";
 import { AlarmRow } from "../components/AlarmRow";
+import { useRefusalToast } from "../hooks/useRefusalToast";
 import { selectSortedAlarmIds } from "../services/order";
 
 const getKey = (alarmId: string) => alarmId;
@@ -27,6 +28,7 @@ export function AlarmsScreen() {
   const navigation = useNavigation();
   const alarmIds = useSelector(selectSortedAlarmIds);
   const hasStorageError = useSelector(({ live }) => live.storage === "unread");
+  useRefusalToast();
   const addButtonProps = {
     label: t("alarms.add"),
     onPress: () => navigation.navigate("AlarmEdit"),
