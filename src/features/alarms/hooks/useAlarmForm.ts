@@ -1,12 +1,12 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useNavigation } from "@react-navigation/native";
 import equal from "fast-deep-equal";
-import { useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { type Resolver, useForm } from "react-hook-form";
 
 import { ExplainedFailure } from "../../../core/failure";
 import { useCore } from "../../../hooks/useCore";
-import { useConfirm, useTask } from "../../../hooks/useFeedback";
+import { useConfirm, useTask, useToast } from "../../../hooks/useFeedback";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSelector } from "../../../hooks/useSelector";
 import { useSubmit } from "../../../hooks/useSubmit";
@@ -37,6 +37,7 @@ export function useAlarmForm({
   const core = useCore();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const showToast = useToast();
   const wording = useWording();
   const { t, now } = wording;
   const { showNextRing, deleteWithUndo } = useAlarmToasts(wording);
@@ -46,6 +47,7 @@ export function useAlarmForm({
   );
   const alarm = status?.alarm;
   const isMissing = Boolean(alarmId) && !alarm;
+  const isReadOnly = status?.isEditable === false;
   const [openedAlarm, setOpenedAlarm] = useState(alarm);
   const hasConflict = Boolean(
     openedAlarm && alarm && hasEditConflict(openedAlarm, alarm),
@@ -63,9 +65,26 @@ export function useAlarmForm({
   const preview = useSelector((state) =>
     buildAlarmFields(state, draft, alarm, now),
   );
-  const releaseLeaveGuard = useLeaveGuard(
-    !isMissing && !equal(draft, form.formState.defaultValues),
-  );
+  const isEdited = !equal(draft, form.formState.defaultValues);
+  const releaseLeaveGuard = useLeaveGuard(isEdited && !isMissing);
+
+  const reloadAlarm = useCallback(() => {
+    if (!alarm) return;
+    setOpenedAlarm(alarm);
+    form.reset(convertToDraft(alarm));
+  }, [alarm, form]);
+
+  // An unedited form has nothing to lose, so it follows other members' edits.
+  useEffect(() => {
+    if (hasConflict && !isEdited) reloadAlarm();
+  }, [hasConflict, isEdited, reloadAlarm]);
+
+  // Edit rights were revoked during editing. The disabled fields must show the stored values.
+  useEffect(() => {
+    if (!isReadOnly || !isEdited) return;
+    reloadAlarm();
+    showToast({ text: t("common.failure.forbidden") });
+  }, [isReadOnly, isEdited, reloadAlarm, showToast, t]);
 
   function closeEditor() {
     releaseLeaveGuard();
@@ -102,20 +121,16 @@ export function useAlarmForm({
     status,
     failure: saving.failure,
     isSaving: saving.busy,
-    isReadOnly: status?.isEditable === false,
+    isReadOnly,
     isDeleted: isMissing && !isBusy,
-    hasConflict: hasConflict && !isBusy,
+    hasConflict: hasConflict && isEdited && !isBusy,
     submitForm: saving.submit,
     updateDraft(changes: Partial<Draft>) {
       for (const [name, value] of Object.entries(changes))
         form.setValue(name as keyof Draft, value);
       form.clearErrors("root");
     },
-    reloadAlarm() {
-      if (!alarm) return;
-      setOpenedAlarm(alarm);
-      form.reset(convertToDraft(alarm));
-    },
+    reloadAlarm,
     deleteAlarm: () =>
       deletion.run(async () => {
         if (alarm) await deleteWithUndo(alarm);

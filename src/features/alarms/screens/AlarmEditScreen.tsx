@@ -9,6 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import type { ScreenProps } from "../../../models/routes";
 import { AlarmGone } from "../components/AlarmGone";
+import { ExceptionSection } from "../components/editor/ExceptionSection";
 import { GroupSection } from "../components/editor/GroupSection";
 import { MemberTimes } from "../components/editor/MemberTimes";
 import { MoreOptions } from "../components/editor/MoreOptions";
@@ -17,7 +18,7 @@ import { TimeCard } from "../components/editor/TimeCard";
 import { WeekdaySelector } from "../components/editor/WeekdaySelector";
 import { useAlarmForm } from "../hooks/useAlarmForm";
 
-export function AlarmEditScreen({ route }: ScreenProps<"AlarmEdit">) {
+function AlarmEditor({ route }: ScreenProps<"AlarmEdit">) {
   const { t } = useTranslation();
   const form = useAlarmForm(route.params);
   const { draft, preview, status, isReadOnly } = form;
@@ -97,8 +98,14 @@ export function AlarmEditScreen({ route }: ScreenProps<"AlarmEdit">) {
       />
       <SoundSection {...fieldProps} />
       <GroupSection {...fieldProps} />
-      <MoreOptions {...fieldProps} status={status} />
+      <MoreOptions {...fieldProps} />
+      {status && <ExceptionSection status={status} />}
       {draft.groupId && <MemberTimes alarm={preview} groupId={draft.groupId} />}
     </Screen>
   );
+}
+
+/** Navigating to the open editor only replaces its params, so `key` resets the form for another alarm. */
+export function AlarmEditScreen(props: ScreenProps<"AlarmEdit">) {
+  return <AlarmEditor key={props.route.params?.alarmId} {...props} />;
 }

@@ -14,7 +14,7 @@ import {
   type EnqueueOptions,
   withdraw,
 } from "../../../core/sync/outbox";
-import { groupsOf } from "../../../core/sync/view";
+import { groupsOf, mayEditIn } from "../../../core/sync/view";
 import { repeats } from "../../../core/time/ringTimes";
 import { undoMs } from "../../../models/Outbox";
 import {
@@ -60,6 +60,8 @@ export function putSharedAlarm(
   const group = groupsOf(core.store.get())[alarm.groupId];
   if (!group)
     throw new ExplainedFailure(core.i18n.t("alarms.failure.groupGone"));
+  if (!mayEditIn(core.store.get(), alarm.groupId))
+    throw new ExplainedFailure(core.i18n.t("common.failure.forbidden"));
   if (!basedOn && Object.keys(group.alarms).length >= limits.alarmsPerGroup)
     throw new ExplainedFailure(
       core.i18n.t("common.refusal.too_many_alarms", limits),
