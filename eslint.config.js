@@ -72,6 +72,12 @@ module.exports = [
           importNames: ["Alert"],
           message: "Use Paper's dialogs.",
         },
+        {
+          name: "react-native-paper",
+          importNamePattern: "^MD[23](Light|Dark)Theme$",
+          message:
+            "Paper's Babel plugin cannot map this name, so it bundles the whole library. Use DefaultTheme.",
+        },
       ],
     },
   },

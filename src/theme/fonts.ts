@@ -1,4 +1,4 @@
-import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DefaultTheme, type MD3Theme } from "react-native-paper";
 
 /** Each weight is its own family, as both phones find it by its file's name. Never set `fontWeight`. */
 export const fontFamily = {
@@ -9,7 +9,7 @@ export const fontFamily = {
 } as const;
 
 export const fonts = Object.fromEntries(
-  Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [
+  Object.entries(DefaultTheme.fonts).map(([variant, font]) => [
     variant,
     {
       ...font,

@@ -1,10 +1,15 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { DefaultTheme, useTheme } from "react-native-paper";
 
 import { darkColors, lightColors } from "./colors";
 import { fonts } from "./fonts";
 
-export const lightTheme = { ...MD3LightTheme, fonts, colors: lightColors };
-export const darkTheme = { ...MD3DarkTheme, fonts, colors: darkColors };
+export const lightTheme = { ...DefaultTheme, fonts, colors: lightColors };
+export const darkTheme = {
+  ...lightTheme,
+  dark: true,
+  mode: "adaptive" as const,
+  colors: darkColors,
+};
 
 export type Colors = typeof lightColors;
 
