@@ -175,7 +175,7 @@ test("a skip survives saving the form in which it was made", async () => {
     { repeatDays: everyDay },
   ]);
 
-  await pressControls("alarm-open", "alarm-more", "skip-me", "alarm-save");
+  await pressControls("alarm-open", "skip-me", "alarm-save");
 
   expect(screen.getByText("Skips Mon, Jan 11")).toBeVisible();
   expect(await collectRings(phone, "Tue 08:00")).toEqual(["Tue 07:00"]);
@@ -185,7 +185,7 @@ test("a pause disappears from the list on its end date", async () => {
   const { phone, settle, pressControls, pickDate } = await renderPersonalAlarms(
     [{ repeatDays: everyDay }],
   );
-  await pressControls("alarm-open", "alarm-more", "pause-me");
+  await pressControls("alarm-open", "pause-me");
   await pickDate("2027-01-12");
   await pressControls("back");
   expect(screen.getByText("Paused until Tue, Jan 12")).toBeVisible();

@@ -73,12 +73,7 @@ test.each([
   async (scope, expectedRings) => {
     const app = await renderSharedAlarm();
 
-    await app.pressControls(
-      "alarm-open",
-      "alarm-more",
-      `skip-${scope}`,
-      "back",
-    );
+    await app.pressControls("alarm-open", `skip-${scope}`, "back");
     expect(getNextRings(app)).toEqual(expectedRings);
 
     await app.pressControls("undo-skip");
@@ -91,7 +86,7 @@ test("a pause for everyone does not conflict with the form in which it was made"
   await app.pressControls("alarm-open", "alarm-edit-time");
   await app.pickTime(8, 0);
 
-  await app.pressControls("alarm-more", "pause-everyone");
+  await app.pressControls("pause-everyone");
   await app.pickDate("2027-01-14");
   await app.pressControls("alarm-save");
 
@@ -103,7 +98,7 @@ test("a pause's end date is read in the device's zone", async () => {
     { hour: 5, zoneMode: "group", groupZone: "Europe/Berlin" },
     { zone: "America/New_York" },
   );
-  await app.pressControls("alarm-open", "alarm-more", "pause-me");
+  await app.pressControls("alarm-open", "pause-me");
 
   await app.pickDate("2027-01-14");
 
@@ -118,7 +113,7 @@ test("a read-only member can skip and pause only for themselves", async () => {
     anna.core.sync.call("updateGroup", { groupId, editPolicy: "admins" }),
   );
 
-  await pressControls("alarm-open", "alarm-more");
+  await pressControls("alarm-open");
 
   expect(screen.getByTestId("skip-me")).toBeEnabled();
   expect(screen.getByTestId("pause-me")).toBeEnabled();
