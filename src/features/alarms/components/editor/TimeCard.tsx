@@ -47,12 +47,19 @@ export function TimeCard({ draft, alarm, onChange, disabled }: TimeCardProps) {
     draft.zoneMode === "group"
       ? `${repeat} · ${t("alarms.edit.zoneTime", { zone: zoneLabel(scheduleZone) })}`
       : repeat;
+  const inDeviceZone = describeAlarm(wording, draft, nextRing);
+  const deviceTime =
+    inDeviceZone.day &&
+    t("alarms.deviceTime", {
+      when: `${inDeviceZone.day} ${format.time(inDeviceZone.time)}`,
+    });
   const countdown =
     nextRing &&
     t("alarms.ringsIn", { wait: describeWait(wording, nextRing.dueAt) });
   const accessibleName = [
     t("alarms.edit.time", { time: format.time(time) }),
     schedule,
+    deviceTime,
     countdown,
   ]
     .filter(Boolean)
@@ -79,6 +86,9 @@ export function TimeCard({ draft, alarm, onChange, disabled }: TimeCardProps) {
           <Text variant="titleMedium" style={styles.text}>
             {schedule}
           </Text>
+          {deviceTime && (
+            <QuietText style={styles.text}>{deviceTime}</QuietText>
+          )}
           {countdown && <QuietText style={styles.text}>{countdown}</QuietText>}
           {!disabled && (
             <View style={styles.editIcon}>
