@@ -53,7 +53,7 @@ test("week: shift", async (t) => {
   await t.test("the other crew's card says that it is for others", async () => {
     assert.equal(
       await readAlarmCard(lead, alarmBId),
-      "05:00 · Shifts: 4 on, 4 off · For other members only",
+      "05:00 · Shifts: 4 on, 4 off · Next ring: Wed, Jan 13 · For other members only",
     );
   });
 

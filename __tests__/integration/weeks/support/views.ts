@@ -29,7 +29,7 @@ export function readAlarmCard(phone, alarmId: string) {
   return runWithAlarm(phone, alarmId, (core, alarm) => {
     const wording = getWording(core);
     const status = getAlarmStatus(core.store.get(), alarmId, wording.now);
-    const { day, time, repeat, origin } = describeAlarm(
+    const { day, time, repeat, nextRing, origin } = describeAlarm(
       wording,
       alarm,
       status.next,
@@ -37,6 +37,7 @@ export function readAlarmCard(phone, alarmId: string) {
     return joinTexts([
       [day, wording.format.time(time)].join(" ").trim(),
       repeat,
+      nextRing,
       origin,
       ...getStatusMessages(wording, status, time).map(({ text }) => text),
       ...status.exceptions.map((exception) =>

@@ -50,6 +50,9 @@ export function AlarmSummary({
         <QuietText>{description.repeat}</QuietText>
         {groupName && <GroupBadge name={groupName} />}
       </View>
+      {description.nextRing && (
+        <StatusLine icon="calendar-sync-outline" text={description.nextRing} />
+      )}
       {description.origin && (
         <StatusLine icon="earth" text={description.origin} />
       )}

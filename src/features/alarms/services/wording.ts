@@ -26,6 +26,8 @@ export interface AlarmDescription {
   day: string | null;
   /** The same ring in the alarm's zone, such as "Mon 05:00 Berlin". */
   origin: string | null;
+  /** "Next ring: Sat, Jan 16". Only for a rotation, whose `repeat` names no day. */
+  nextRing: string | null;
 }
 
 const maxDaysWithoutYear = 300;
@@ -143,16 +145,22 @@ export function describeAlarm(
   }
 
   const repeat = describeRepeat();
+  const nextRing =
+    alarm.rotation && next
+      ? t("alarms.status.nextRing", { when: describeDate(wording, local.date) })
+      : null;
   if (local.offset === localTime(dueAt, scheduleZone).offset)
     return {
       time: { hour: alarm.hour, minute: alarm.minute },
       repeat,
+      nextRing,
       day: null,
       origin: null,
     };
   return {
     time: { hour: local.hour, minute: local.minute },
     repeat,
+    nextRing,
     day: format.weekday(local.weekday),
     origin: `${format.weekday(weekdayOf(date))} ${format.time(alarm)} ${zoneLabel(scheduleZone)}`,
   };
