@@ -72,7 +72,9 @@ describe("old version", () => {
       reason: "notReceived",
     });
   });
+});
 
+describe("not accepted yet", () => {
   test("applies while quiet hours hold the new time", async () => {
     await save(
       family.ben,
@@ -82,7 +84,7 @@ describe("old version", () => {
 
     await moveAlarm(family, 3);
 
-    expect(getEntry()).toMatchObject({ status: "oldVersion", reason: "held" });
+    expect(getEntry()).toMatchObject({ status: "held", reason: "held" });
   });
 });
 

@@ -60,7 +60,7 @@ test("week: couple", async (t) => {
       );
       assert.deepEqual(await readRoster(mia, callId), [
         "1 of 2 armed",
-        "Noah: Old version · In quiet hours, not yet accepted",
+        "Noah: Not accepted yet · The time is in quiet hours",
       ]);
     },
   );
@@ -74,11 +74,15 @@ test("week: couple", async (t) => {
     ]);
   });
 
-  await t.test("accepting the held alarm arms it", async () => {
-    await time.advanceTo("2027-03-08T19:00-05:00");
-    await runInApp(noah, ({ ringing }) => ringing.acceptHeld(callId));
-    assert.deepEqual(await readRoster(mia, callId), ["2 of 2 armed"]);
-  });
+  await t.test(
+    "accepting from the notification arms the held alarm",
+    async () => {
+      await time.advanceTo("2027-03-08T19:00-05:00");
+      noah.press("accept");
+      await time.settle();
+      assert.deepEqual(await readRoster(mia, callId), ["2 of 2 armed"]);
+    },
+  );
 
   await t.test(
     "Mia's answer in the app stops Noah's phone within 10 s",

@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 import { Section } from "../../../components/Section";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
-import { type RosterEntry, statusOrder } from "../services/entry";
+import { groupByStatus, type RosterEntry } from "../services/entry";
 import { formatRosterSummary } from "../services/formatRoster";
 import type { RosterView } from "../services/roster";
 import { StatusLabel } from "./StatusLabel";
@@ -20,12 +20,10 @@ interface RosterSummaryProps {
 export function RosterSummary({ entries, view }: RosterSummaryProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const segments = statusOrder
-    .map((status) => ({
-      status,
-      memberCount: entries.filter((entry) => entry.status === status).length,
-    }))
-    .filter(({ memberCount }) => memberCount > 0);
+  const segments = groupByStatus(entries).map((group) => ({
+    status: group.status,
+    memberCount: group.entries.length,
+  }));
 
   return (
     <Section>

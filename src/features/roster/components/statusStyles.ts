@@ -5,6 +5,7 @@ export const statusStyles = {
   armed: { icon: "alarm-check", color: "good" },
   up: { icon: "white-balance-sunny", color: "good" },
   oldVersion: { icon: "history", color: "tertiary" },
+  held: { icon: "weather-night", color: "tertiary" },
   snoozed: { icon: "alarm-snooze", color: "tertiary" },
   unable: { icon: "alert", color: "error" },
   missed: { icon: "bell-alert-outline", color: "error" },

@@ -7,6 +7,7 @@ export const statusOrder = [
   "missed",
   "unable",
   "oldVersion",
+  "held",
   "notHeard",
   "snoozed",
   "stopped",
@@ -38,11 +39,18 @@ export function isConfirmed({ status }: RosterEntry): boolean {
   return status === "armed" || status === "up";
 }
 
-/** Orders by `statusOrder`, and keeps the given order within a status. */
+/** One group per status that occurs in `entries`, in `statusOrder`. Each keeps the given order. */
+export function groupByStatus(entries: RosterEntry[]) {
+  return statusOrder
+    .map((status) => ({
+      status,
+      entries: entries.filter((entry) => entry.status === status),
+    }))
+    .filter((group) => group.entries.length > 0);
+}
+
 export function sortByStatus(entries: RosterEntry[]): RosterEntry[] {
-  return statusOrder.flatMap((status) =>
-    entries.filter((entry) => entry.status === status),
-  );
+  return groupByStatus(entries).flatMap((group) => group.entries);
 }
 
 /** Why a member's own `choice` excludes the ring on `date`; undefined if it does not. */

@@ -1,7 +1,12 @@
 import type { TFunction } from "i18next";
 
-import { describeInstant, type Wording } from "../../alarms/services/wording";
-import { isConfirmed, type RosterEntry } from "./entry";
+import { offsetAt } from "../../../core/time/zones";
+import {
+  describeInstant,
+  describeNames,
+  type Wording,
+} from "../../alarms/services/wording";
+import { isConfirmed, type MemberStatus, type RosterEntry } from "./entry";
 import type { RosterView } from "./roster";
 
 /** "4 of 5 armed" */
@@ -16,15 +21,31 @@ export function formatRosterSummary(
   });
 }
 
+/** "Snoozed: Mia, Noah" */
+export function formatStatusNames(
+  t: TFunction,
+  status: MemberStatus,
+  entries: RosterEntry[],
+): string {
+  const members = entries.map(({ member }) => member);
+  return t("roster.statusNames", {
+    status: t(`roster.status.${status}`),
+    names: describeNames(t, members),
+  });
+}
+
 function formatEntryTime(
   wording: Wording,
-  { status, at }: RosterEntry,
+  { member, status, at }: RosterEntry,
   view: RosterView,
 ): string {
   if (at === undefined) return "";
-  const { t } = wording;
+  const { t, zone } = wording;
   const time = describeInstant(wording, at);
-  if (view === "last") return time;
+  if (view === "last")
+    return offsetAt(at, member.zone) === offsetAt(at, zone)
+      ? time
+      : t("alarms.deviceTime", { when: time });
   return t(status === "notHeard" ? "roster.lastHeard" : "roster.asOf", {
     time,
   });

@@ -38,8 +38,7 @@ function getDeviceReadiness(
 ): Readiness {
   if (report.blocker) return { status: "unable", reason: report.blocker };
   if (!hasLatestVersion) return { status: "oldVersion", reason: "notReceived" };
-  if (report.held.includes(alarm.id))
-    return { status: "oldVersion", reason: "held" };
+  if (report.held.includes(alarm.id)) return { status: "held", reason: "held" };
   if (report.unarmed.includes(alarm.id))
     return { status: "unable", reason: "unarmed" };
   return { status: "armed" };
