@@ -79,6 +79,20 @@ test("a pasted invitation gives its code, whatever the group is called", () => {
   );
 });
 
+test("a code is found in a message that someone typed", () => {
+  for (const text of [
+    "the code is abcd-2345",
+    "Code: abcd2345",
+    "Code: ABCD 2345",
+    "“abcd-2345”.",
+    "コードはABCDー2345です",
+    "Code ABCD-2345, see you THURSDAY",
+    "Code ABCD-2345. Call 090-3456-7892",
+  ]) {
+    assert.equal(parseInvitation(text), "ABCD2345", text);
+  }
+});
+
 test("any text gives nothing, or a code that reads as itself", () => {
   const pieces = fc.array(fc.oneof(anyText, codes, fc.constant("/join/")), {
     maxLength: 4,
