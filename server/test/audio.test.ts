@@ -54,6 +54,7 @@ describe("accepted audio", () => {
 
   for (const name of [
     "opus.ogg",
+    "stream-clip.ogg",
     "lossless.m4a",
     "fragmented.m4a",
     "recorder.m4a",

@@ -41,7 +41,9 @@ async function measure(bytes: Uint8Array): Promise<AudioFacts | undefined> {
   if (!audio || (await input.getPrimaryVideoTrack())) return undefined;
   const playable =
     (await audio.getCodec()) || (await audio.getInternalCodecId()) === "alac";
-  const durationSec = await audio.computeDuration();
+  // `computeDuration` returns the end timestamp, and a clip from a stream does not start at 0.
+  const startSec = Math.max(0, await audio.getFirstTimestamp());
+  const durationSec = (await audio.computeDuration()) - startSec;
   return playable && durationSec > 0 ? { format, durationSec } : undefined;
 }
 
