@@ -150,6 +150,14 @@ test("the editor shows its errors beside the fields", async ({ stage }) => {
   await phone.look("timer-edit-refused");
 });
 
+test("a five-digit duration fits its field at 320 dp", async ({ stage }) => {
+  const phone = await openTimers(stage);
+  await phone.getByTestId("preset-add").click();
+  await setSmallestLayout(phone);
+  await phone.getByTestId("timer-work-seconds").fill("86399");
+  await expectFullyVisible(phone.getByTestId("timer-work-seconds"));
+});
+
 test("digits and controls fit at 320 dp with 200% text and a 60-character label", async ({
   stage,
 }) => {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { CountdownActions } from "../../../src/features/timers/components/CountdownActions";
 import { CountdownDigits } from "../../../src/features/timers/components/CountdownDigits";
@@ -48,6 +49,24 @@ describe("a running timer", () => {
     });
   });
 
+  test("is shown as paused after a pause in its first second", async () => {
+    const { press, advance } = await openTab("Timers");
+    await press("quick-300");
+    await advance(500);
+    await press("countdown-pause");
+    expect(screen.getByTestId("countdown-status")).toHaveTextContent("Paused");
+  });
+
+  test("is restored by Undo after a double tap on Reset", async () => {
+    const { press, advance } = await openTab("Timers");
+    await press("quick-300");
+    await advance(90_000);
+    await press("countdown-reset");
+    await press("countdown-reset");
+    await press("undo");
+    expect(screen.getByTestId("countdown-digits")).toHaveTextContent("3:30");
+  });
+
   test("shows the current remaining time when its tab is shown again", async () => {
     const { press, advance, switchTab } = await openTab("Timers");
     await press("quick-300");
@@ -63,6 +82,14 @@ describe("the keypad", () => {
     const { press } = await openTab("Timers");
     await press("quick-start");
     expect(screen.getByRole("alert")).toHaveTextContent(tooShortMessage);
+  });
+
+  test("announces its error to the screen reader", async () => {
+    const { press } = await openTab("Timers");
+    for (const key of "999999") await press(`key-${key}`);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      tooLongMessage,
+    );
   });
 
   test("rejects 24 hours and keeps the digits", async () => {

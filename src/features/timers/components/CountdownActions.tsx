@@ -7,7 +7,12 @@ import { IconButton } from "../../../components/IconButton";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt, useConfirm, useToast } from "../../../hooks/useFeedback";
 import { spacing } from "../../../theme/spacing";
-import { changeTimer, deleteTimer, resetTimer } from "../services/countdowns";
+import {
+  canReset,
+  changeTimer,
+  deleteTimer,
+  resetTimer,
+} from "../services/countdowns";
 
 interface CountdownActionsProps {
   countdown: Countdown;
@@ -60,6 +65,8 @@ export function CountdownActions({
     const spokenLabel = t("timers.actOn", { action: label, title });
     const buttonProps = {
       onPress: () => attempt(handlers[action]),
+      // A second reset would replace the undo of the first.
+      disabled: action === "reset" && !canReset(countdown),
       testID: `countdown-${action}`,
     };
     return icon ? (

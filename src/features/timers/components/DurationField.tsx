@@ -66,6 +66,7 @@ export function DurationField({
               selectionColor={sunrise}
               style={[
                 styles.box,
+                field.value[unit].length > 2 && styles.longValue,
                 {
                   color: disabled ? colors.onSurfaceVariant : colors.onSurface,
                   backgroundColor: colors.surface,
@@ -107,5 +108,7 @@ const styles = StyleSheet.create({
     fontVariant: ["tabular-nums"],
     textAlign: "center",
   },
+  // Fits five digits, the longest valid value, at a screen width of 320 dp.
+  longValue: { fontSize: 26 },
   unit: { textAlign: "center" },
 });

@@ -7,7 +7,7 @@ import { useRenderAt } from "./useRenderAt";
 
 /**
  * The ids of the visible countdowns, limited to `groupId` if given. A group countdown is
- * removed at its end time; a personal one stays visibleUntil it is stopped.
+ * removed at its end time; a personal one stays visible until it is stopped.
  */
 export function useCountdownIds(groupId?: string): string[] {
   const { time } = useCore();

@@ -7,14 +7,18 @@ import {
   limits,
   parseRequest,
   Refusal,
+  remainingMs,
   startCountdown,
   type TimerFields,
 } from "@social-clock/contract";
 
 import type { Core } from "../../../core/core";
+import { endsOf } from "../../../core/ringing/countdownEnds";
+import { hasLeft } from "../../../core/ringing/selectors";
 import { enqueue } from "../../../core/sync/outbox";
 import { countdownToJoin } from "../../../core/sync/overlay";
 import { countdownsOf, groupsOf } from "../../../core/sync/view";
+import type { PersonalCountdown } from "../../../models/Countdown";
 import { defaultSound } from "../../../models/Sound";
 import type { State } from "../../../models/State";
 
@@ -91,6 +95,27 @@ export function startQuickTimer(
   });
 }
 
+/** Mutates the draft `countdown`. Resume subtracts `pauseRoundingMs`, so that a pause adds no time. */
+function applyPersonalAction(
+  countdown: PersonalCountdown,
+  action: CountdownAction,
+  at: number,
+): void {
+  const changed: PersonalCountdown | null = changeCountdown(
+    countdown,
+    action,
+    at,
+  );
+  if (!changed) return;
+  if (action === "pause")
+    changed.pauseRoundingMs = Math.max(
+      0,
+      remainingMs(changed, at) - remainingMs(countdown, at),
+    );
+  if (action === "resume") changed.startAtUtc -= countdown.pauseRoundingMs ?? 0;
+  Object.assign(countdown, changed);
+}
+
 /** Applies `action` to countdown `id`. For a group countdown, the change is queued for all members. */
 export async function changeTimer(
   core: Core,
@@ -111,8 +136,7 @@ export async function changeTimer(
       : ({ countdowns }) => {
           const countdown = countdowns[id];
           if (action === "cancel") delete countdowns[id];
-          else if (countdown)
-            Object.assign(countdown, changeCountdown(countdown, action, at));
+          else if (countdown) applyPersonalAction(countdown, action, at);
         },
   );
 }
@@ -138,18 +162,42 @@ export async function resetTimer(
     countdown.durationSec =
       countdown.began?.durationSec ?? countdown.durationSec;
     countdown.pausedRemainingSec = countdown.durationSec;
+    countdown.pauseRoundingMs = 0;
     countdown.state = "paused";
     countdown.version += 1;
   });
   return undo;
 }
 
-export function isReset({
-  groupId,
-  pausedRemainingSec,
-  durationSec,
-}: Countdown): boolean {
-  return !groupId && pausedRemainingSec === durationSec;
+/** True if `countdown` is a personal timer that is paused with no elapsed time. */
+export function isReset(countdown: PersonalCountdown): boolean {
+  const { groupId, pausedRemainingSec, pauseRoundingMs, durationSec } =
+    countdown;
+  return !groupId && pausedRemainingSec === durationSec && !pauseRoundingMs;
+}
+
+/** False if `resetTimer` would change nothing. */
+export function canReset(countdown: PersonalCountdown): boolean {
+  const { durationSec, began } = countdown;
+  const isExtended = began !== undefined && began.durationSec !== durationSec;
+  return isExtended || !isReset(countdown);
+}
+
+/**
+ * True if the next end of group `countdown` will not ring on this phone: the user has left it, the
+ * end is in quiet hours, or it has already rung and was then moved by a pause that synced late.
+ */
+export function isRingSuppressed(
+  { time }: Core,
+  state: State,
+  countdown: Countdown,
+): boolean {
+  if (!countdown.groupId) return false;
+  if (hasLeft(state, countdown.id)) return true;
+  const nextEnd = endsOf(state, countdown).find(
+    ({ ring }) => ring.at > time.steady(),
+  );
+  return nextEnd !== undefined && (nextEnd.silent || nextEnd.done);
 }
 
 /** Deletes personal timer `id`. Resolves to an undo function. */
