@@ -8,6 +8,7 @@ import {
   getJapaneseNames,
   getLatinNames,
   getOverrideKey,
+  getStateNames,
   nameOverrides,
 } from "./names";
 import { selectCities } from "./selectCities";
@@ -38,11 +39,12 @@ function encodeRow(fields: (string | number)[]): string {
   return fields.join("|").replace(/\|+$/, "");
 }
 
-function encodeRegion({ zone, countryCode }: GeoNamesCity): string {
+function encodeRegion(city: GeoNamesCity): string {
   return encodeRow([
-    zone,
-    countryCodes.indexOf(countryCode),
-    formerZoneIds.get(zone) ?? "",
+    city.zone,
+    countryCodes.indexOf(city.countryCode),
+    formerZoneIds.get(city.zone) ?? "",
+    ...getStateNames(city),
   ]);
 }
 
@@ -53,7 +55,7 @@ const cityList = {
     "Adapted from GeoNames (geonames.org, CC BY 4.0), Unicode CLDR and the IANA time zone database",
   /** "English|German|Japanese|...aliases" */
   countries: countryCodes.map((code) => encodeRow(getCountryNames(code))),
-  /** "zone id|index in `countries`|former zone id" */
+  /** "zone id|index in `countries`|former zone id", then "|English|German|Japanese|code" of the state, if any. */
   regions,
   /** Per city, its index in `regions`. */
   regionIndexes: cities.map((city) => regions.indexOf(encodeRegion(city))),

@@ -6,6 +6,8 @@ export interface GeoNamesCity {
   alternateNames: string[];
   isCapital: boolean;
   countryCode: string;
+  /** The first-level division, such as "MO" for Missouri. */
+  stateCode: string;
   population: number;
   zone: string;
 }
@@ -18,6 +20,7 @@ const columns = {
   alternateNames: 3,
   featureCode: 7,
   countryCode: 8,
+  stateCode: 10,
   population: 14,
   zone: 17,
 };
@@ -47,6 +50,7 @@ export function readGeoNames(): GeoNamesCity[] {
       alternateNames: row[columns.alternateNames]?.split(",") ?? [],
       isCapital: row[columns.featureCode] === featureCodes.capital,
       countryCode: row[columns.countryCode] ?? "",
+      stateCode: row[columns.stateCode] ?? "",
       population: Number(row[columns.population]),
       zone: row[columns.zone] ?? "",
     }))

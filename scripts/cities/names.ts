@@ -2,16 +2,32 @@ import { readFileSync } from "node:fs";
 
 import type { GeoNamesCity } from "./geoNames";
 
+/** Maps the first two fields of each line of `filePath` to the remaining fields. */
+function readNameTable(filePath: string): Map<string, string[]> {
+  return new Map(
+    readFileSync(filePath, "utf8")
+      .split("\n")
+      .filter((line) => line && !line.startsWith("#"))
+      .map((line) => {
+        const [countryCode, key, ...names] = line.split("|");
+        return [`${countryCode}|${key}`, names];
+      }),
+  );
+}
+
 /** Maps "country code|GeoNames name" to [English, German, Japanese, ...aliases]. */
-export const nameOverrides = new Map(
-  readFileSync("scripts/cities/nameOverrides.txt", "utf8")
-    .split("\n")
-    .filter((line) => line && !line.startsWith("#"))
-    .map((line) => {
-      const [countryCode, sourceName, ...names] = line.split("|");
-      return [`${countryCode}|${sourceName}`, names];
-    }),
-);
+export const nameOverrides = readNameTable("scripts/cities/nameOverrides.txt");
+
+const stateNames = readNameTable("scripts/cities/stateNames.txt");
+
+/** Returns [English, German, Japanese, a code such as "US-MO"], or [] if stateNames.txt does not list the state. */
+export function getStateNames({
+  countryCode,
+  stateCode,
+}: GeoNamesCity): string[] {
+  const names = stateNames.get(`${countryCode}|${stateCode}`);
+  return names ? [...names, `${countryCode}-${stateCode}`] : [];
+}
 
 export function getOverrideKey({ countryCode, name }: GeoNamesCity): string {
   return `${countryCode}|${name}`;
@@ -21,10 +37,10 @@ const countryAliases: Record<string, string[]> = {
   AE: ["UAE"],
   CI: ["Ivory Coast"],
   CZ: ["Czech Republic"],
-  GB: ["UK", "Great Britain"],
+  GB: ["UK", "Great Britain", "Großbritannien", "英国"],
   NL: ["Holland"],
   TR: ["Turkey"],
-  US: ["USA", "US"],
+  US: ["USA", "US", "Amerika", "米国"],
 };
 
 /** Returns [English, German, Japanese, ...aliases], or [] for an empty `countryCode`. */
@@ -49,6 +65,9 @@ export function getLatinNames(city: GeoNamesCity): string[] {
   if (english.startsWith("Saint "))
     aliases.push(english.replace("Saint", "St"));
   if (english.startsWith("St. ")) aliases.push(english.replace("St.", "Saint"));
+  if (english.startsWith("Fort ")) aliases.push(english.replace("Fort", "Ft"));
+  if (city.population >= 500_000 && /^\w+ \w+$/.test(english))
+    aliases.push(english.replace(" ", ""));
   if (english.startsWith("UTC")) aliases.push(english.replace("UTC", "GMT"));
   return [english, german, ...aliases];
 }

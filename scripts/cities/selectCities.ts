@@ -7,6 +7,7 @@ import {
   getCountryNames,
   getLatinNames,
   getOverrideKey,
+  getStateNames,
   nameOverrides,
 } from "./names";
 
@@ -43,6 +44,7 @@ function createZoneEntry(zone: string, countryCode = ""): GeoNamesCity {
     alternateNames: [],
     isCapital: false,
     countryCode,
+    stateCode: "",
     population: 0,
     zone,
   };
@@ -77,16 +79,18 @@ function representsZone(city: GeoNamesCity, zoneEntry: GeoNamesCity): boolean {
 }
 
 /**
- * Selects large cities, capitals, cities with a name override and the largest city of each zone,
- * by descending population. Zones that none of them represents follow under their own names.
+ * Selects large cities, capitals, cities with a name override and the largest city of each zone and
+ * state, by descending population. Zones that none of them represents follow under their own names.
  */
 export function selectCities(): GeoNamesCity[] {
+  const getStateKey = (city: GeoNamesCity) => getStateNames(city).join("|");
   const candidates = removeDuplicates(
     readGeoNames(),
-    (city) => `${getOverrideKey(city)}|${city.zone}`,
+    (city) => `${getOverrideKey(city)}|${city.zone}|${getStateKey(city)}`,
   );
   const required = new Set([
     ...removeDuplicates(candidates, ({ zone }) => zone),
+    ...removeDuplicates(candidates, getStateKey),
     ...removeDuplicates(candidates, getOverrideKey).filter((city) =>
       nameOverrides.has(getOverrideKey(city)),
     ),

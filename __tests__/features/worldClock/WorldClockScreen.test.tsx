@@ -59,6 +59,33 @@ test("only the time re-renders, once per minute", async () => {
   ).toEqual({ CityCard: 0, CityTime: 2 });
 });
 
+test("results with the same name show their states", async () => {
+  const { press, type } = await openTab("WorldClock");
+  await press("city-add");
+  await type("city-query", "Springfield");
+  const [first, second] = screen.getAllByTestId("city-result");
+  expect(first).toHaveTextContent(/Missouri/);
+  expect(second).toHaveTextContent(/Massachusetts/);
+});
+
+test("the device's zone is named in the app's language", async () => {
+  await openTab("WorldClock", { locale: "de-AT", zone: "Europe/Vienna" });
+  expect(screen.getByTestId("device-time")).toHaveTextContent(/Wien$/);
+});
+
+test("Undo after a reorder restores the city and keeps the new order", async () => {
+  const app = await openWithCity("Tokyo");
+  for (const query of ["Lima", "Oslo"]) await addCity(app, query);
+  await app.press("cities-edit");
+  for (const label of ["Delete Tokyo", "Move Oslo up"])
+    await app.settle(() => fireEvent.press(screen.getByLabelText(label)));
+  await app.press("undo");
+  const names = screen
+    .getAllByTestId("city-name")
+    .map(({ props }) => props.children);
+  expect(names).toEqual(["Tokyo", "Oslo", "Lima"]);
+});
+
 test("adding a city twice lists it once", async () => {
   await addCity(await openWithCity("Tokyo"), "Tokyo");
   expect(screen.getAllByTestId("city")).toHaveLength(1);

@@ -61,8 +61,40 @@ test.each([
   ["GMT", "UTC", "UTC"],
   ["UTC-5", "UTC−5", "Etc/GMT+5"],
   ["GMT+5", "UTC+5", "Etc/GMT-5"],
+  ["newyork", "New York", "America/New_York"],
+  ["Hawaii", "Honolulu", "Pacific/Honolulu"],
+  ["ハワイ", "Honolulu", "Pacific/Honolulu"],
+  ["England", "London", "Europe/London"],
+  ["Seattle WA", "Seattle", "America/Los_Angeles"],
+  ["Portland, Maine", "Portland", "America/New_York"],
+  ["Washington", "Washington, D.C.", "America/New_York"],
+  ["PST", "Los Angeles", "America/Los_Angeles"],
+  ["US/Eastern", "New York", "America/New_York"],
+  ["Kapstadt", "Cape Town", "Africa/Johannesburg"],
+  ["東京都", "Tokyo", "Asia/Tokyo"],
+  ["京都市", "Kyoto", "Asia/Tokyo"],
+  ["四日市", "Yokkaichi", "Asia/Tokyo"],
 ])("the first result for %j is %s in %s", (query, name, zone) => {
   expect(findCities(query)[0]).toMatchObject({ name, zone });
+});
+
+test.each([
+  ["UTC +1", "Etc/GMT-1"],
+  ["ＵＴＣ＋０９：００", "Etc/GMT-9"],
+  ["GMT -8", "Etc/GMT+8"],
+  ["Etc/GMT+5", "Etc/GMT+5"],
+  ["Etc/GMT-5", "Etc/GMT-5"],
+  ["UTC+0", "UTC"],
+  ["GMT+05:30", "Asia/Kolkata"],
+])("the only result for the offset %j is in %s", (query, zone) => {
+  expect(findCities(query)).toMatchObject([{ zone }]);
+});
+
+test("no two cities have the same name, state and country", () => {
+  const descriptions = allCities.map(({ name, state, country }) =>
+    [name, state, country].join(),
+  );
+  expect(new Set(descriptions).size).toBe(allCities.length);
 });
 
 test.each(["Atlantis", "[*", "x".repeat(10_000)])(

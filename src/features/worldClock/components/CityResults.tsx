@@ -24,6 +24,7 @@ const CityResult = memo(function CityResultRow({
   const city = getCity(cityIndex, i18n.language);
   const { zoneTime } = useLocalTime(city.zone);
   const details = [
+    city.state,
     city.country,
     resolveZone(city.zone) && format.time(zoneTime),
   ];
@@ -58,9 +59,10 @@ export const CityResults = memo(function CityResultList({
       keyExtractor={String}
       renderItem={({ item }) => <CityResult cityIndex={item} onPick={onPick} />}
       initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={5}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.results}
       ListEmptyComponent={
         <EmptyState

@@ -87,5 +87,4 @@ const styles = StyleSheet.create({
     fontFamily: fontFamily.regular,
     fontSize: 16,
   },
-  results: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,31 +1,43 @@
+import { currentZoneId } from "@social-clock/contract";
+
 import cityList from "./cities.generated.json";
 import { normalizeSearchText } from "./normalizeSearchText";
+import { parseOffsetQuery } from "./parseOffsetQuery";
+import { zoneLabel } from "./zoneLabel";
 
 // scripts/cities/generate.ts documents the format of `cityList`.
 
 export interface City {
   name: string;
+  /** Empty outside the United States and the United Kingdom. */
+  state: string;
   country: string;
   zone: string;
 }
 
 const languageColumns = ["en", "de", "ja"];
 
+/** Matches the municipal suffix of "東京都" or "大阪市", which the list omits. */
+const japaneseSuffixPattern = /(..)[市都府県]$/;
+
 const japaneseNames = cityList.japaneseNames.split("\n");
 
 function getRegion(regionIndex = 0) {
-  const [zone = "UTC", countryIndex, formerZone = ""] =
+  const [zone = "UTC", countryIndex, formerZone = "", ...stateNames] =
     cityList.regions[regionIndex]?.split("|") ?? [];
   return {
     zone,
     formerZone,
+    stateNames: stateNames.join("|"),
     countryNames: cityList.countries[Number(countryIndex)] ?? "",
   };
 }
 
 /** Returns the city at `cityIndex`, named in the language of `locale` or else in English. */
 export function getCity(cityIndex: number, locale: string): City {
-  const { zone, countryNames } = getRegion(cityList.regionIndexes[cityIndex]);
+  const { zone, stateNames, countryNames } = getRegion(
+    cityList.regionIndexes[cityIndex],
+  );
   const [english, german] = cityList.names[cityIndex]?.split("|") ?? [];
   const [japanese] = japaneseNames[cityIndex]?.split("|") ?? [];
   const column = languageColumns.indexOf(locale.slice(0, 2));
@@ -34,8 +46,20 @@ export function getCity(cityIndex: number, locale: string): City {
   return {
     zone,
     name: selectName([english, german, japanese]),
+    state: selectName(stateNames.split("|")),
     country: selectName(countryNames.split("|")),
   };
+}
+
+/** `zoneLabel(zone)` in the language of `locale`, if the list has a city of that name in `zone`. */
+export function getLocalizedZoneLabel(zone: string, locale: string): string {
+  const label = zoneLabel(zone);
+  const cityIndex = cityList.names.findIndex(
+    (names, index) =>
+      (names === label || names.startsWith(`${label}|`)) &&
+      getCity(index, locale).zone === currentZoneId(zone),
+  );
+  return cityIndex < 0 ? label : getCity(cityIndex, locale).name;
 }
 
 /**
@@ -50,8 +74,8 @@ function buildSearchKeys(rows: string[]): string[] {
 
 /**
  * Builds the search index and returns the search function. It returns the indexes of the cities for
- * which every word of `query` is a word prefix in a name, the country or the zone id. The order is:
- * exact name, exact country, name prefix, other; each by descending population.
+ * which every word of `query` is a word prefix in a name, the state, the country or the zone id. The
+ * order is: exact name, exact region, name prefix, other; each by descending population.
  */
 export function createCitySearch(): (query: string) => number[] {
   const nameKeys = buildSearchKeys(
@@ -63,19 +87,30 @@ export function createCitySearch(): (query: string) => number[] {
     ),
   );
 
+  function findByExactName(name: string): number[] {
+    const fullName = `| ${normalizeSearchText(name)}|`;
+    return nameKeys.flatMap((key, index) =>
+      key.includes(fullName) ? index : [],
+    );
+  }
+
   return (query) => {
-    const phrase = normalizeSearchText(query.replace(/[|\s]+/g, " ")).trim();
+    const offsetName = parseOffsetQuery(query);
+    if (offsetName) return findByExactName(offsetName);
+
+    const phrase = normalizeSearchText(query.replace(/[|\s]+/g, " "))
+      .trim()
+      .replace(japaneseSuffixPattern, "$1");
     if (phrase === "") return nameKeys.map((_, index) => index);
 
     const wordPrefixes = phrase.split(" ").map((word) => ` ${word}`);
     // The last segment of a zone id is a city name.
-    const name = query.includes("/")
-      ? normalizeSearchText(query.slice(query.lastIndexOf("/"))).trim()
-      : phrase;
+    const lastSegment = /\/([^/]+)$/.exec(query)?.[1];
+    const name = lastSegment ? normalizeSearchText(lastSegment).trim() : phrase;
     const namePrefix = `| ${name}`;
     const fullName = `${namePrefix}|`;
     const exactNames: number[] = [];
-    const exactCountries: number[] = [];
+    const exactRegions: number[] = [];
     const prefixMatches: number[] = [];
     const otherMatches: number[] = [];
 
@@ -84,10 +119,10 @@ export function createCitySearch(): (query: string) => number[] {
       for (const prefix of wordPrefixes)
         if (!nameKey.includes(prefix) && !regionKey.includes(prefix)) return;
       if (nameKey.includes(fullName)) exactNames.push(index);
-      else if (regionKey.includes(fullName)) exactCountries.push(index);
+      else if (regionKey.includes(fullName)) exactRegions.push(index);
       else if (nameKey.includes(namePrefix)) prefixMatches.push(index);
       else otherMatches.push(index);
     });
-    return exactNames.concat(exactCountries, prefixMatches, otherMatches);
+    return exactNames.concat(exactRegions, prefixMatches, otherMatches);
   };
 }
