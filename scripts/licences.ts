@@ -18,23 +18,65 @@ const assets: Entry[] = [
   ],
   ["Material Design Icons", "Apache-2.0", "Pictogrammers"],
   ["Outfit", "OFL-1.1", readCopyrightLines("assets/fonts/OFL.txt")],
-  ["Unicode CLDR", "Unicode-3.0", "Country names. Unicode, Inc."],
+  [
+    "Unicode CLDR",
+    "Unicode-3.0",
+    "Country names. Copyright (c) 2004-2024 Unicode, Inc.",
+  ],
 ];
 
-/** Native libraries that React Native and Crashlytics link. They are not npm packages. */
+const metaCopyright = "Copyright (c) Meta Platforms, Inc. and affiliates.";
+const androidCopyright = "Copyright The Android Open Source Project";
+
+/** Open-source libraries that the dependencies' Gradle files and podspecs link. They are not npm packages. */
 const nativeLibraries: Entry[] = [
-  ["AndroidX", "Apache-2.0", "The Android Open Source Project"],
+  [
+    "AndroidSVG",
+    "Apache-2.0",
+    "Copyright 2013 Paul LeBeau, Cave Rock Software Ltd.",
+  ],
+  ["AndroidX", "Apache-2.0", androidCopyright],
   ["Boost", "BSL-1.0", "The Boost authors"],
-  ["double-conversion", "BSD-3-Clause", "The V8 project authors"],
-  ["fast_float", "MIT", "The fast_float contributors"],
-  ["Firebase SDK", "Apache-2.0", "Google LLC"],
-  ["fmt", "MIT", "The fmt contributors"],
-  ["Folly", "Apache-2.0", "Meta Platforms, Inc. and affiliates"],
-  ["Fresco", "MIT", "Meta Platforms, Inc. and affiliates"],
-  ["glog", "BSD-3-Clause", "Google Inc."],
-  ["Hermes", "MIT", "Meta Platforms, Inc. and affiliates"],
-  ["Kotlin", "Apache-2.0", "JetBrains s.r.o. and contributors"],
-  ["OkHttp", "Apache-2.0", "Square, Inc."],
+  [
+    "double-conversion",
+    "BSD-3-Clause",
+    "Copyright 2006-2011, the V8 project authors. All rights reserved.",
+  ],
+  [
+    "EventBus",
+    "Apache-2.0",
+    "Copyright (C) 2012-2020 Markus Junginger, greenrobot",
+  ],
+  ["fast_float", "MIT", "Copyright (c) 2021 The fast_float authors"],
+  ["fbjni", "Apache-2.0", "Copyright (c) Facebook, Inc. and its affiliates."],
+  ["Firebase SDK", "Apache-2.0", "Copyright Google LLC"],
+  [
+    "fmt",
+    "MIT",
+    "Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors",
+  ],
+  ["Folly", "Apache-2.0", metaCopyright],
+  ["Fresco", "MIT", metaCopyright],
+  ["glog", "BSD-3-Clause", "Copyright (c) Google Inc. All rights reserved."],
+  ["Guava", "Apache-2.0", "Copyright (C) The Guava Authors"],
+  ["Hermes", "MIT", metaCopyright],
+  [
+    "Kotlin",
+    "Apache-2.0",
+    "Copyright JetBrains s.r.o. and Kotlin Programming Language contributors.",
+  ],
+  ["Material Components for Android", "Apache-2.0", androidCopyright],
+  ["nanopb", "Zlib", "Copyright (c) 2011 Petteri Aimonen"],
+  ["OkHttp", "Apache-2.0", "Copyright 2019 Square, Inc."],
+  ["Okio", "Apache-2.0", "Copyright 2013 Square, Inc."],
+  ["OpenIAP", "MIT", "Copyright (c) 2025 hyo.dev"],
+  [
+    "SocketRocket",
+    "BSD-3-Clause",
+    "Copyright (c) 2016-present, Facebook, Inc. All rights reserved.",
+  ],
+  ["SoLoader", "Apache-2.0", metaCopyright],
+  ["TSBackgroundFetch", "MIT", "Copyright (c) 2016 Transistor Software"],
 ];
 
 function readJson(filePath: string) {
@@ -42,11 +84,11 @@ function readJson(filePath: string) {
 }
 
 function readCopyrightLines(filePath: string): string {
-  return readFileSync(filePath, "utf8")
+  const lines = readFileSync(filePath, "utf8")
     .split("\n")
     .map((line) => line.trim())
-    .filter((line) => /^Copyright (\([cC]\)|©|\d{4})/.test(line))
-    .join("\n");
+    .filter((line) => /^Copyright (\([cC]\)|©|\d{4})/.test(line));
+  return [...new Set(lines)].join("\n");
 }
 
 /** Returns the directory of each package that has a module in the bundle of `sourceMapPath`. */

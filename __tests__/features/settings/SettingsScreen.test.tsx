@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { startQuickTimer } from "../../../src/features/timers/services/countdowns";
 import { darkColors } from "../../../src/theme/colors";
 import { failEvery } from "../../core/sync/scene";
 import { openTab } from "../../support/openTab";
@@ -49,6 +50,24 @@ test("the volume preview stops after three seconds", async () => {
   expect(phone.sounding()).toMatchObject([{ volume: 35 }]);
   await advance(3000);
   expect(phone.sounding()).toEqual([]);
+});
+
+test("a ring replaces the volume preview and outlasts its timeout", async () => {
+  const { phone, slide, settle, advance } = await openSettings();
+  await settle(() => startQuickTimer(phone.core, 2));
+  await slide("setting-volume", 35);
+  await advance(2500);
+  expect(phone.sounding()).toHaveLength(1);
+  await advance(5000);
+  expect(phone.sounding()).toMatchObject([{ volume: 35 }]);
+});
+
+test("Privacy states that Crashlytics is contacted at launch", async () => {
+  const { press } = await openSettings();
+  await press("open-privacy");
+  expect(
+    screen.getByText(/^When you open the app, .*Crashlytics/),
+  ).toBeOnTheScreen();
 });
 
 test("the dark theme applies immediately", async () => {

@@ -17,3 +17,13 @@ test("`npm run licences` has listed every dependency", () => {
 test("every entry has a notice and a licence text", () => {
   expect(entries.filter(({ notice, text }) => !notice || !text)).toEqual([]);
 });
+
+test("every BSD entry reproduces its copyright notice, as that licence requires", () => {
+  const bsdEntries = entries.filter(({ licenceId }) =>
+    licenceId.startsWith("BSD"),
+  );
+  expect(bsdEntries.map(({ name }) => name)).toContain("SocketRocket");
+  expect(
+    bsdEntries.filter(({ notice }) => !notice.startsWith("Copyright")),
+  ).toEqual([]);
+});
