@@ -15,26 +15,28 @@ const namesOf = (t: TFunction, groups: GroupState[]) => ({
 const paragraphs = (...texts: (string | false)[]) =>
   texts.filter(Boolean).join("\n\n");
 
-/** What an import would replace, and the groups that it would leave without an owner at hand. */
+/** Returns the confirmation text: what `file` replaces, and what a change of profile loses. */
 export function describeImport(
   t: TFunction,
   state: State,
   file: ProfileFile,
 ): string {
-  const switches = file.profileId !== state.profile?.id;
-  const stranded = ownedGroups(state);
+  const contents = t("profile.import.holds", {
+    alarms: t("profile.import.alarms", { count: file.alarms.length }),
+    timers: t("profile.import.timers", { count: file.presets.length }),
+    clocks: t("profile.import.clocks", { count: file.worldClocks.length }),
+  });
+  if (file.profileId === state.profile?.id) return contents;
+
+  const owned = ownedGroups(state);
+  const unsentCount = state.outbox.filter(
+    (entry) => !entry.acknowledged,
+  ).length;
   return paragraphs(
-    t("profile.import.holds", {
-      alarms: t("profile.import.alarms", { count: file.alarms.length }),
-      timers: t("profile.import.timers", { count: file.presets.length }),
-      clocks: t("profile.import.clocks", { count: file.worldClocks.length }),
-    }),
-    switches &&
-      Object.keys(state.groups).length > 0 &&
-      t("profile.import.leavesGroups"),
-    switches &&
-      stranded.length > 0 &&
-      t("profile.import.strands", namesOf(t, stranded)),
+    contents,
+    Object.keys(state.groups).length > 0 && t("profile.import.leavesGroups"),
+    unsentCount > 0 && t("profile.import.unsent", { count: unsentCount }),
+    owned.length > 0 && t("profile.import.strands", namesOf(t, owned)),
   );
 }
 

@@ -4,6 +4,7 @@ import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
 import type { LocalFile } from "../../../core/platform/files";
 import { isRefusedAs } from "../../../core/sync/failures";
+import { getImportedTiming } from "./importedAlarm";
 import {
   type ParseError,
   parseProfileFile,
@@ -57,10 +58,11 @@ export async function pickProfileFile(core: Core): Promise<ProfileFile | null> {
 
 /** Replaces this phone's profile and personal data with those of `file`, atomically. */
 export async function importProfile(
-  { sync, time, i18n }: Core,
+  { store, sync, time, i18n }: Core,
   file: ProfileFile,
 ): Promise<void> {
   const now = time.wall();
+  const { alarms: existingAlarms, live } = store.get();
   const metadata = {
     groupId: null,
     ownerProfileId: file.profileId,
@@ -72,8 +74,7 @@ export async function importProfile(
   const alarms = file.alarms.map((alarm) => ({
     ...alarm,
     ...metadata,
-    // `setAt` fixes a one-off's date, so one that has passed since the export is not armed again.
-    setAt: Math.min(alarm.setAt, now),
+    ...getImportedTiming(alarm, existingAlarms[alarm.id], live.zone, now),
     revision: 0,
   }));
   try {
