@@ -5,6 +5,7 @@ import {
   addAlarm,
   deleteAlarm,
   editAlarm,
+  rename,
   stateOf,
 } from "../../core/sync/scene";
 import { uploadAsSupporter } from "../sounds/support";
@@ -135,5 +136,37 @@ describe("feed sentences", () => {
       "Anna set School for 7:00 AM (Berlin time)",
       "Anna deleted School, set for 7:00 AM (Berlin time)",
     ]);
+  });
+});
+
+describe("a member's text in a feed sentence", () => {
+  /** Returns the sentence for an alarm whose label and author's name are both `text`. */
+  async function describeAlarmBy(text) {
+    const { anna, ben, groupId } = await createNamedFamily();
+    await rename(anna, text);
+    await addAlarm(anna, groupId, { label: text });
+    const [event] = recentActivity(stateOf(ben), groupId);
+    return describeEvent(ben.core.i18n.t, stateOf(ben), event);
+  }
+
+  it.each(["{{time}}", "$t(groups.group)", "<b>$&</b>"])(
+    "is not interpreted when it is %s",
+    async (text) => {
+      expect(await describeAlarmBy(text)).toBe(`${text} set ${text} for 07:00`);
+    },
+  );
+
+  it("stays on one line", async () => {
+    expect(await describeAlarmBy("A\r\nB")).toBe("A B set A B for 07:00");
+  });
+
+  it.each([
+    ["Arabic", "مريم"],
+    ["a right-to-left override", "\u202eAnna"],
+  ])("cannot reorder the sentence with %s", async (_, text) => {
+    const isolated = `\u2068${text}\u2069`;
+    expect(await describeAlarmBy(text)).toBe(
+      `${isolated} set ${isolated} for 07:00`,
+    );
   });
 });

@@ -6,6 +6,17 @@ import { offsetAt } from "../../../core/time/zones";
 import type { State } from "../../../models/State";
 import { zoneLabel } from "../../worldClock/services/zoneLabel";
 
+/** Hebrew, Arabic and their neighbouring blocks, and the bidirectional control characters. */
+const rightToLeftCharacter =
+  /[\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Prepares a member's `text` for interpolation, so that it cannot split or reorder the sentence. */
+function formatInlineText(text: string): string {
+  const line = text.replace(/[\t\n\r\u2028\u2029]+/g, " ");
+  // U+2068 and U+2069 delimit a bidirectional isolate.
+  return rightToLeftCharacter.test(line) ? `\u2068${line}\u2069` : line;
+}
+
 function getSentenceKey({ type, detail }: ActivityEvent) {
   switch (type) {
     case "alarm_edited":
@@ -47,15 +58,14 @@ export function describeEvent(
   const formatTime = (wallTime?: string) =>
     wallTime && format.time(timeOfDay(wallTime));
   const date = detail.pausedUntil ?? detail.skippedDate;
+  const name =
+    actorOf(state, event)?.displayName ?? t("groups.events.formerMember");
+  const defaultLabelKey = type.startsWith("countdown")
+    ? "groups.events.aCountdown"
+    : "groups.events.anAlarm";
   const sentence = t(`groups.events.${getSentenceKey(event)}`, {
-    name: actorOf(state, event)?.displayName ?? t("groups.events.formerMember"),
-    label:
-      detail.label ||
-      t(
-        type.startsWith("countdown")
-          ? "groups.events.aCountdown"
-          : "groups.events.anAlarm",
-      ),
+    name: formatInlineText(name),
+    label: formatInlineText(detail.label || t(defaultLabelKey)),
     time: formatTime(detail.time),
     formerTime: formatTime(detail.formerTime),
     date: date && format.date(date),
