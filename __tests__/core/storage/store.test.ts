@@ -114,6 +114,20 @@ describe("writing", () => {
     expect((await afterRestart(disk)).alarms).toEqual(store.get().alarms);
   });
 
+  it("restores the rows of a failed save without waiting for another change", async () => {
+    const { store, disk, clock } = await launch(twoAlarms());
+    disk.failing = "reply";
+    await expect(
+      store.save(({ alarms }) => delete alarms[first]),
+    ).rejects.toThrow("write failed");
+    disk.failing = "";
+    await clock.advance(2000);
+    expect(Object.keys((await afterRestart(disk)).alarms)).toEqual([
+      first,
+      second,
+    ]);
+  });
+
   it("tells every listener of one change before the next, though one throws", async () => {
     const { store, crashReports } = await launch();
     const heard = [];

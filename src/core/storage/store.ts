@@ -84,8 +84,8 @@ export function createStore(
   async function write(next: State) {
     if (!stored) throw new StorageFailure("Storage has not been read");
     const rows = changedRows(stored, next);
+    for (const key of doubted) rows[key] ??= rowOf(next, key);
     if (Object.keys(rows).length > 0) {
-      for (const key of doubted) rows[key] ??= rowOf(next, key);
       doubted = Object.keys(rows);
       await storage.write(rows).catch((cause: unknown) => {
         throw Object.assign(new StorageFailure("A write failed"), { cause });
@@ -148,7 +148,11 @@ export function createStore(
       inTurn(async () => {
         const base = state;
         const next = after(base, recipe);
-        await write(next);
+        await write(next).catch((error: unknown) => {
+          // A write that reported failure may have taken effect, so its rows are restored.
+          if (stored) flushSoon();
+          throw error;
+        });
         if (state === base) return publish(next);
         publish(after(state, recipe));
         flushSoon();
