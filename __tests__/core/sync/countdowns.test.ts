@@ -86,6 +86,16 @@ describe("a group countdown", () => {
     expect(stateOf(ben).notices).toEqual([]);
   });
 
+  it("reports no refusal when two members pause it at once", async () => {
+    const { anna, ben, start, change } = await withSavedTimer();
+    await start(anna);
+    await setOffline(ben);
+    await change(ben, "pause");
+    await change(anna, "pause");
+    await setOffline(ben, false);
+    expect(stateOf(ben)).toMatchObject({ notices: [], outbox: [] });
+  });
+
   it("takes a second tap on Start or Pause as nothing", async () => {
     const { ben, start, change } = await withSavedTimer();
     await setOffline(ben);

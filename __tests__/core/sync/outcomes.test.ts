@@ -177,3 +177,14 @@ describe("a personal alarm moved into a group", () => {
     expect(stateOf(ben).notices).toEqual([]);
   });
 });
+
+describe("a new shared alarm that is refused", () => {
+  it("can be kept as a personal alarm", async () => {
+    const { anna, ben, groupId } = await createFamily();
+    await setOffline(ben);
+    const id = await addAlarm(ben, groupId);
+    await anna.core.sync.call("updateGroup", { groupId, editPolicy: "admins" });
+    await setOffline(ben, false);
+    expect(noticesOn(ben, "alarmLost")).toMatchObject([{ alarm: { id } }]);
+  });
+});

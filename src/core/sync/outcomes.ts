@@ -5,7 +5,7 @@ import { current } from "immer";
 import type { OutboxEntry, Write } from "../../models/Outbox";
 import type { State } from "../../models/State";
 import type { Recipe } from "../storage/store";
-import { refusedNotice } from "./notices";
+import { lostAlarmNotices, refusedNotice } from "./notices";
 import { isCancel, neededVersion, targetId, targetIn } from "./writes";
 
 export function acknowledge({ key, write }: OutboxEntry): Recipe {
@@ -48,11 +48,25 @@ function fallingWith(
   return [refused, ...(end < 0 ? later : later.slice(0, end))];
 }
 
-/** An answer has done its work on this phone, and what is gone needs no cancelling or switching off. */
-function isWorthTelling(state: State, write: Write): boolean {
+/** True if another member has already paused or resumed the countdown, as `write` intended. */
+function isRedundantCountdownChange(
+  { groups }: State,
+  { route, input }: Write,
+): boolean {
+  if (route !== "changeCountdown") return false;
+  const state = groups[input.groupId]?.countdowns[input.id]?.state;
+  return (
+    (input.action === "pause" && state === "paused") ||
+    (input.action === "resume" && state === "running")
+  );
+}
+
+/** An answer has already taken effect on this phone, and a deleted target needs no cancel or opt-out. */
+function needsRefusalNotice(state: State, write: Write): boolean {
   if (write.route === "postResponse") return false;
-  if (write.route !== "putChoice" && !isCancel(write)) return true;
-  return targetIn(state.groups[write.input.groupId], write) !== undefined;
+  if (write.route === "putChoice" || isCancel(write))
+    return targetIn(state.groups[write.input.groupId], write) !== undefined;
+  return !isRedundantCountdownChange(state, write);
 }
 
 export function refuse(
@@ -66,11 +80,16 @@ export function refuse(
     if (!entry) return;
     if (standsAlready(state, entry.write)) return acknowledge(entry)(draft);
 
-    const falling = fallingWith(state.outbox, entry);
-    const outbox = state.outbox.filter((queued) => !falling.includes(queued));
+    const droppedEntries = fallingWith(state.outbox, entry);
+    const outbox = state.outbox.filter(
+      (queued) => !droppedEntries.includes(queued),
+    );
+    const nextState = { ...state, outbox };
     draft.outbox = outbox;
-    if (isWorthTelling(state, entry.write))
-      draft.notices.push(refusedNotice({ ...state, outbox }, entry, code, at));
+    if (droppedEntries.some(({ write }) => needsRefusalNotice(state, write)))
+      draft.notices.push(refusedNotice(nextState, entry, code, at));
+    // A refused new alarm disappears, so the user is offered to keep it as a personal one.
+    draft.notices.push(...lostAlarmNotices(state, nextState, at));
   };
 }
 
