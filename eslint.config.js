@@ -74,7 +74,12 @@ module.exports = [
         },
         {
           name: "react-native-paper",
-          importNamePattern: "^MD[23](Light|Dark)Theme$",
+          importNames: [
+            "MD2LightTheme",
+            "MD2DarkTheme",
+            "MD3LightTheme",
+            "MD3DarkTheme",
+          ],
           message:
             "Paper's Babel plugin cannot map this name, so it bundles the whole library. Use DefaultTheme.",
         },
