@@ -27,7 +27,7 @@ export function MemberStack({
           style={[
             styles.border,
             { backgroundColor },
-            index > 0 && { marginLeft: -size / 3 },
+            index > 0 && { marginLeft: -size / 6 },
           ]}
         >
           <MemberAvatar member={member} size={size} />
