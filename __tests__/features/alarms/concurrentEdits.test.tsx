@@ -2,12 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { groupLink } from "../../../src/models/routes";
 import { nextOn } from "../../core/ringing/scene";
-import {
-  alarmOn,
-  editAlarm,
-  noticesOn,
-  setOffline,
-} from "../../core/sync/scene";
+import { editAlarm, noticesOn, setOffline } from "../../core/sync/scene";
 import {
   getRowNames,
   renderPersonalAlarms,
@@ -30,6 +25,18 @@ test("an unedited form shows another member's edit", async () => {
 
   expect(screen.getByTestId("alarm-edit-time")).toHaveTextContent(/^08:00/);
   expect(screen.queryAllByTestId("alarm-conflict")).toHaveLength(0);
+});
+
+test("saving an unedited form does not override another member's offline edit", async () => {
+  const { anna, ben, alarmId, settle, pressControls } =
+    await renderSharedAlarm();
+  await settle(() => setOffline(anna));
+  await settle(() => editAlarm(anna, alarmId, { hour: 8 }));
+
+  await pressControls("alarm-open", "alarm-save");
+
+  await settle(() => setOffline(anna, false));
+  expect(nextOn(ben, alarmId)).toBe("08:00");
 });
 
 describe("when editing is restricted to admins while the form is open", () => {
@@ -64,8 +71,7 @@ describe("when editing is restricted to admins while the form is open", () => {
 });
 
 test("a refusal is reported on the group's screen", async () => {
-  const { anna, ben, groupId, alarmId, settle, pressControls } =
-    await renderSharedAlarm();
+  const { anna, ben, groupId, alarmId, settle } = await renderSharedAlarm();
   await settle(() => setOffline(ben));
   await settle(() => editAlarm(ben, alarmId, { hour: 9 }));
   await settle(() => editAlarm(anna, alarmId, { hour: 8 }));

@@ -5,7 +5,12 @@ import {
   moveDraftToGroup,
 } from "../../../src/features/alarms/services/draft";
 import { dismissEverything, rang, until } from "../../core/ringing/scene";
-import { alarmOn, createFamily, stateOf } from "../../core/sync/scene";
+import {
+  alarmOn,
+  createFamily,
+  setOffline,
+  stateOf,
+} from "../../core/sync/scene";
 
 /** Anna is in Berlin and Ben in New York. Times in these tests are Berlin's. */
 async function createFamilyInTwoZones() {
@@ -61,4 +66,18 @@ test("an alarm that moves to another group rings once, for that group only", asy
 
   await until(anna, "Wed 20:00");
   expect([rang(anna), rang(ben)]).toEqual([["07:00"], []]);
+});
+
+test("an alarm that is shared and taken back offline rings once if the group then refuses it", async () => {
+  const { anna, ben, groupId } = await createFamilyInTwoZones();
+  const alarmId = await createOneOff(ben, null);
+  await setOffline(ben);
+  await moveAlarm(ben, alarmId, groupId);
+  await moveAlarm(ben, alarmId, null);
+  await anna.core.sync.call("updateGroup", { groupId, editPolicy: "admins" });
+
+  await setOffline(ben, false);
+
+  await until(ben, "20:00");
+  expect(rang(ben)).toEqual(["13:00"]);
 });

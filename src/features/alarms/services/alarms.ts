@@ -4,6 +4,7 @@ import {
   limits,
   parseRequest,
 } from "@social-clock/contract";
+import equal from "fast-deep-equal";
 
 import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
@@ -94,6 +95,10 @@ export async function saveAlarm(
   if (hasNewSchedule && fields.date && isExpired(state, fields, now))
     throw new ExplainedFailure(core.i18n.t("alarms.failure.past"));
 
+  // A new version would notify the group, and make other members' queued edits stale.
+  if (previous?.groupId && equal(previous, { ...previous, ...fields }))
+    return previous.id;
+
   const { groupId } = draft;
   const isSameGroup = previous?.groupId === groupId;
   const isLeavingGroup = previous && previous.groupId !== null && !isSameGroup;
@@ -110,7 +115,11 @@ export async function saveAlarm(
         isSameGroup ? previous : undefined,
       ),
     );
-  if (isLeavingGroup) recipes.push(removeAlarm(core, previous));
+  if (isLeavingGroup) {
+    recipes.push(removeAlarm(core, previous));
+    // The personal copy from an unconfirmed move into that group would duplicate the new one.
+    recipes.push(({ alarms }) => delete alarms[previous.id]);
+  }
   await core.store.save((nextState) =>
     recipes.forEach((recipe) => recipe(nextState)),
   );
