@@ -56,6 +56,23 @@ test("a keystroke that lands on a ring which has just appeared does not answer i
   expect(phone.sounding()).toHaveLength(1);
 });
 
+test.each([
+  ["ignores the second tap of a double tap on Snooze", 200, true],
+  ["takes a tap one second after Snooze", 1000, false],
+])("an alarm's switch %s", async (_, delayMs, isExpectedOn) => {
+  const phone = await openPhoneWithAlarm();
+  const app = await renderPhone(phone);
+  await app.advanceTo("06:01");
+  await app.press("ring-snooze");
+  await app.advance(delayMs);
+
+  await app.press("alarm-switch");
+
+  expect(Object.values(phone.core.store.get().alarms)).toMatchObject([
+    { enabled: isExpectedOn },
+  ]);
+});
+
 test("a ring closes the system's time picker", async () => {
   const phone = await openPhoneWithAlarm();
   const app = await renderPhone(phone);

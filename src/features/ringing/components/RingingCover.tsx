@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ringingNow } from "../../../core/ringing/selectors";
-import { OnScreen } from "../../../hooks/useNow";
+import { useCore } from "../../../hooks/useCore";
+import { OnScreen } from "../../../hooks/useOnScreen";
 import { useSelector } from "../../../hooks/useSelector";
 import { RemoteAnswerScreen } from "../screens/RemoteAnswerScreen";
-import { RingingScreen } from "../screens/RingingScreen";
+import { RingingScreen, tapGuardMs } from "../screens/RingingScreen";
 import { selectRemoteAnswer } from "../services/answers";
 import { DarkOverlay } from "./DarkOverlay";
 
@@ -25,6 +26,14 @@ export function RingingCover({ children }: { children?: ReactNode }) {
     trackedRingId ? selectRemoteAnswer(state, trackedRingId) : null,
   );
 
+  // Keeps the second tap of a double tap from reaching a control of `children`, such as an alarm's switch.
+  const { clock } = useCore().services;
+  const [isTapGuardActive, setTapGuardActive] = useState(false);
+  useEffect(() => {
+    if (!isTapGuardActive) return undefined;
+    return clock.after(tapGuardMs, () => setTapGuardActive(false));
+  }, [clock, isTapGuardActive]);
+
   const isRinging = rings.length > 0;
   const isCovered = isRinging || remoteAnswer !== null;
   return (
@@ -33,13 +42,21 @@ export function RingingCover({ children }: { children?: ReactNode }) {
         aria-hidden={isCovered}
         // Without this, toggling `aria-hidden` unflattens the view and reparents its native children.
         collapsable={false}
-        style={[styles.fill, isCovered && styles.covered]}
+        style={[
+          styles.fill,
+          (isCovered || isTapGuardActive) && styles.untouchable,
+        ]}
       >
         <OnScreen value={!isCovered}>{children}</OnScreen>
       </View>
       {isCovered && (
         <DarkOverlay>
-          {isRinging && <RingingScreen rings={rings} />}
+          {isRinging && (
+            <RingingScreen
+              rings={rings}
+              onAnswered={() => setTapGuardActive(true)}
+            />
+          )}
           {!isRinging && remoteAnswer && (
             <RemoteAnswerScreen
               answer={remoteAnswer}
@@ -54,5 +71,5 @@ export function RingingCover({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  covered: { pointerEvents: "none" },
+  untouchable: { pointerEvents: "none" },
 });

@@ -9,13 +9,18 @@ import { RingLayout } from "../components/RingLayout";
 import { RingSelector } from "../components/RingSelector";
 
 /**
- * How long the buttons stay disabled when they appear under a finger that may still be tapping:
- * after the previous ring was answered, or in place of the keyboard.
+ * How long controls stay disabled when they appear under a finger that may still be tapping:
+ * after a ring was answered, or in place of the keyboard.
  */
-const tapGuardMs = 600;
+export const tapGuardMs = 600;
 
-/** `rings` holds everything that is ringing, oldest first. */
-export function RingingScreen({ rings }: { rings: Occurrence[] }) {
+interface RingingScreenProps {
+  /** Everything that is ringing, oldest first. */
+  rings: Occurrence[];
+  onAnswered(): void;
+}
+
+export function RingingScreen({ rings, onAnswered }: RingingScreenProps) {
   const { ringing, services } = useCore();
   const [selectedId, setSelectedId] = useState(
     Keyboard.isVisible() ? undefined : rings[0]?.id,
@@ -36,7 +41,10 @@ export function RingingScreen({ rings }: { rings: Occurrence[] }) {
         <RingActions
           ring={ring}
           disabled={isTapGuardActive}
-          onAnswer={(action) => ringing.answer(ring.id, action)}
+          onAnswer={(action) => {
+            ringing.answer(ring.id, action);
+            onAnswered();
+          }}
         />
       }
       testID="ringing-screen"
