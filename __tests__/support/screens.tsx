@@ -6,8 +6,15 @@ import { App } from "../../src/app/App";
 
 const insets = { top: 24, bottom: 16, left: 0, right: 0 };
 
-/** Draws a running phone's screens. What it returns lets time and the core's work pass. */
+/** Long enough for a tab transition and for one FlatList batch. */
+const libraryDelayMs = 100;
+
+/** Renders `Root` for `phone`. Each returned action waits for the core's work and the resulting renders. */
 export async function showApp(world: World, phone: WorldPhone, Root = App) {
+  // UI libraries set state from global timers, which must fire inside `act`.
+  jest.useFakeTimers({
+    doNotFake: ["setImmediate", "clearImmediate", "nextTick", "queueMicrotask"],
+  });
   render(
     <SafeAreaInsetsContext value={insets}>
       <Root core={phone.core} />
@@ -17,6 +24,7 @@ export async function showApp(world: World, phone: WorldPhone, Root = App) {
     act(async () => {
       await action?.();
       await world.time.settle();
+      jest.advanceTimersByTime(libraryDelayMs);
     });
   await settle();
   return {
