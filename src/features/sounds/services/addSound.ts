@@ -63,26 +63,36 @@ async function keepOnPhone(
   }
 }
 
+interface AddSoundOptions {
+  onProgress?(fraction: number): void;
+  /** If it is aborted before the sound has been added, the sound is deleted again. */
+  signal?: AbortSignal;
+}
+
 export async function addSound(
   core: Core,
   picked: PickedSound,
-  onProgress?: (fraction: number) => void,
+  { onProgress, signal }: AddSoundOptions = {},
 ): Promise<void> {
   const { groupId } = picked;
-  if (!groupId) return keepOnPhone(core, picked);
-  await core.sync.withToken((token) =>
-    core.services.backend.uploadSound(
-      { ...picked, groupId },
-      { token, onProgress },
-    ),
-  );
-  await core.sync.refresh();
+  if (groupId) {
+    await core.sync.withToken((token) =>
+      core.services.backend.uploadSound(
+        { ...picked, groupId },
+        { token, onProgress },
+      ),
+    );
+    await core.sync.refresh();
+  } else {
+    await keepOnPhone(core, picked);
+  }
+  if (signal?.aborted) await deleteSound(core, picked);
 }
 
 /** Whatever used it rings with the default sound. */
 export async function deleteSound(
   { store, sync }: Core,
-  { id, groupId }: { id: string; groupId?: string },
+  { id, groupId }: { id: string; groupId?: string | null },
 ): Promise<void> {
   if (groupId) await sync.call("deleteSound", { groupId, id });
   else await store.save(({ sounds }) => delete sounds[id]);
