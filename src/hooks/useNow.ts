@@ -1,31 +1,49 @@
-import { createContext, useContext, useEffect, useReducer } from "react";
+import { useStore } from "jotai";
+import { useContext, useEffect, useReducer } from "react";
 
 import { useCore } from "./useCore";
+import { OnScreenContext } from "./useOnScreen";
 
-/** False inside a screen that is covered, on another tab, or in the background. */
-export const OnScreen = createContext(true);
-
-interface Ticking {
-  /** Null stands still. */
+interface TickOptions {
+  /** Null disables ticks. */
   everyMs: number | null;
-  /** Ticks fall on whole steps from this instant. */
+  /** Ticks occur at multiples of `everyMs` from this instant. */
   from?: number;
 }
 
-/** Reads a clock, and renders again at each tick while on screen. Use it in the smallest component that shows the time. */
+/** Returns `read()`, and re-renders the caller at each tick while it is on screen. Use it in the smallest component that shows the time. */
 export function useNow(
   read: () => number,
-  { everyMs, from = 0 }: Ticking,
+  { everyMs, from = 0 }: TickOptions,
 ): number {
   const { clock } = useCore().services;
-  const onScreen = useContext(OnScreen);
-  const [, tick] = useReducer((count: number) => count + 1, 0);
+  const atoms = useStore();
+  const onScreenAtom = useContext(OnScreenContext);
+  const [, rerender] = useReducer((count: number) => count + 1, 0);
   const now = read();
 
   useEffect(() => {
-    if (!onScreen || everyMs === null) return undefined;
-    const next = from + (Math.floor((now - from) / everyMs) + 1) * everyMs;
-    return clock.after(Math.max(0, next - read()), tick);
+    if (everyMs === null) return undefined;
+    const previousTickAt = from + Math.floor((now - from) / everyMs) * everyMs;
+    const nextTickAt = previousTickAt + everyMs;
+    let cancelTick: (() => void) | undefined;
+
+    function scheduleTick() {
+      cancelTick?.();
+      if (atoms.get(onScreenAtom))
+        cancelTick = clock.after(Math.max(0, nextTickAt - read()), rerender);
+    }
+
+    scheduleTick();
+    const unsubscribe = atoms.sub(onScreenAtom, () => {
+      const isStale = read() < previousTickAt || read() >= nextTickAt;
+      if (isStale && atoms.get(onScreenAtom)) rerender();
+      else scheduleTick();
+    });
+    return () => {
+      unsubscribe();
+      cancelTick?.();
+    };
   });
 
   return now;

@@ -1,9 +1,9 @@
-import { useContext, useEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components/IconButton";
 import { useCore } from "../../../hooks/useCore";
-import { OnScreen } from "../../../hooks/useNow";
+import { useOnScreen } from "../../../hooks/useOnScreen";
 import type { ScreenProps } from "../../../models/routes";
 import { GroupContents } from "../components/GroupContents";
 import { GroupScreen } from "../components/GroupScreen";
@@ -16,7 +16,7 @@ export function GroupDetailScreen({
   const { groupId } = route.params;
   const { t } = useTranslation();
   const core = useCore();
-  const onScreen = useContext(OnScreen);
+  const onScreen = useOnScreen();
 
   // What was there on coming, or arrived before leaving, has been seen.
   useEffect(() => {
