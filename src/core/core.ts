@@ -19,7 +19,9 @@ export function createCore(services: Services): Core {
   const context = createContext(services);
   const { store, work, emit } = context;
   const ringing = createRinging(context);
-  const sync = createSync(context);
+  const sync = createSync(context, () =>
+    observePhone(context).then(ringing.reconcile),
+  );
 
   async function catchUp() {
     await store.load();

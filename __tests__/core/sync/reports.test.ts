@@ -1,4 +1,4 @@
-import { addAlarm, createFamily, loseReply, stateOf } from "./scene";
+import { addAlarm, createFamily, loseReply, silence, stateOf } from "./scene";
 
 const reportOf = (phone, group) =>
   Object.values(group.reports).find(
@@ -33,6 +33,21 @@ describe("a phone's report", () => {
     ben.wire.tamper = {};
     await time.advance(60_000);
     expect(stateOf(ben).groups[groupId].reports).toEqual(onServer().reports);
+  });
+
+  it("is recomputed before a suspended app retries it", async () => {
+    const { anna, ben, groupId, time } = await createFamily({
+      model: "olderIos",
+    });
+    ben.wire.tamper.putReport = silence;
+    await addAlarm(anna, groupId, { hour: 20 });
+    ben.leave();
+    await time.advance(60_000);
+    ben.setPermission("notifications", false);
+    ben.wire.calls = [];
+    ben.open();
+    await time.settle();
+    expect(ben.sent("putReport")[0].input.blocker).toBe("permission");
   });
 
   it("is sent again to a restored database", async () => {

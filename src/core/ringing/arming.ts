@@ -51,6 +51,7 @@ export function createArming(context: Context, step: () => void) {
   const planEntries = createCachedPlanner();
   const updateShade = createShade(context);
   let latest: Snapshot;
+  let lastRun = Promise.resolve();
   let refused = new Set<string>();
   let cancelRetry: (() => void) | undefined;
 
@@ -102,10 +103,11 @@ export function createArming(context: Context, step: () => void) {
 
   return {
     distrust,
+    waitForLastRun: () => lastRun,
     isRefused: (entryId: string) => refused.has(entryId),
     arm(snapshot: Snapshot) {
       latest = snapshot;
-      schedule();
+      lastRun = schedule();
       notify();
     },
   };

@@ -136,6 +136,7 @@ export function createEngine(context: Context) {
   return {
     step,
     follow,
+    reconcile: () => step().then(arming.waitForLastRun),
     rewriteAll: arming.distrust,
     noteFired: lookout.noteFired,
     noteShown: lookout.noteShown,

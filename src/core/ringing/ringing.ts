@@ -21,6 +21,8 @@ export interface Ringing {
   acceptHeld(alarmId: string): Promise<void>;
   /** Says no, which switches it off for me. */
   declineHeld(alarmId: string): Promise<void>;
+  /** Resolves once the OS schedule and `live.reports` reflect the current state. */
+  reconcile(): Promise<void>;
 }
 
 export function createRinging(context: Context): Ringing {
@@ -89,6 +91,7 @@ export function createRinging(context: Context): Ringing {
 
   return {
     answer,
+    reconcile: engine.reconcile,
     endSnooze: (id) => answer(id, "dismiss"),
     testRing: () => apply(testRinging(context)),
     leaveCountdown: (id) => save(leaving(id, true)),

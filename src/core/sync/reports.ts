@@ -12,44 +12,63 @@ import { createLane, type Lane } from "./lane";
 import type { Session } from "./session";
 import { withZoneOrUtc } from "./transport";
 
-interface Told {
+interface SentReport {
   /** Undefined while there has been no reply, since the server may hold either report. */
   fields?: ReportFields;
   /** The synced row at the time. Once a sync replaces it, the row knows better. */
-  over: Report | undefined;
+  syncedRow: Report | undefined;
 }
 
 interface ReportParts {
   identity: Identity;
   session: Session;
+  refreshReports(): Promise<void>;
   onAcknowledged(): void;
 }
 
 /** Tells each group what this device has armed, when the server holds something else. */
 export function createReports(
   context: Context,
-  { identity, session, onAcknowledged }: ReportParts,
+  { identity, session, refreshReports, onAcknowledged }: ReportParts,
 ): Lane {
   const { store } = context;
-  const told = new Map<string, Told>();
+  const sentReports = new Map<string, SentReport>();
 
   store.subscribe(({ groups, epoch }, previous) => {
     if (groups === previous.groups && epoch === previous.epoch) return;
-    for (const groupId of told.keys())
-      if (!groups[groupId] || epoch !== previous.epoch) told.delete(groupId);
+    for (const groupId of sentReports.keys())
+      if (!groups[groupId] || epoch !== previous.epoch)
+        sentReports.delete(groupId);
   });
 
-  async function report(groupId: string, id: string) {
+  /** The report for `groupId`, unless the server already holds it as row `rowId`. */
+  function findUnsentReport(
+    groupId: string,
+    rowId: string,
+  ): ReportFields | undefined {
     const { groups, live } = store.get();
     const fields = live.reports[groupId];
-    if (!fields || !groups[groupId]) return;
-    const over = groups[groupId].reports[id];
-    const last = told.get(groupId);
-    const held = last && last.over === over ? last.fields : over;
-    if (equal(held, { ...held, ...fields })) return;
+    if (!fields || !groups[groupId]) return undefined;
+    const syncedRow = groups[groupId].reports[rowId];
+    const sent = sentReports.get(groupId);
+    const serverFields =
+      sent && sent.syncedRow === syncedRow ? sent.fields : syncedRow;
+    return equal(serverFields, { ...serverFields, ...fields })
+      ? undefined
+      : fields;
+  }
 
-    const telling: Told = { over };
-    told.set(groupId, telling);
+  async function sendReport(groupId: string, rowId: string) {
+    if (!findUnsentReport(groupId, rowId)) return;
+    // The process may have been suspended for hours since the report was computed.
+    await refreshReports();
+    const fields = findUnsentReport(groupId, rowId);
+    if (!fields) return;
+
+    const sent: SentReport = {
+      syncedRow: store.get().groups[groupId]?.reports[rowId],
+    };
+    sentReports.set(groupId, sent);
     try {
       await withZoneOrUtc(fields.zone, (zone) =>
         session.request("putReport", { groupId, ...fields, zone }),
@@ -58,12 +77,12 @@ export function createReports(
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
     }
-    telling.fields = fields;
+    sent.fields = fields;
   }
 
   return createLane(context, "sync.reports", async () => {
     const { profileId, deviceId } = await identity.credentials();
     for (const groupId of Object.keys(store.get().live.reports))
-      await report(groupId, reportId(profileId, deviceId));
+      await sendReport(groupId, reportId(profileId, deviceId));
   });
 }

@@ -44,7 +44,11 @@ const readOnlyRoutes: readonly RouteName[] = [
   "listActivity",
 ];
 
-export function createSync(context: Context): Sync {
+/** `refreshReports` recomputes `live.reports` from the phone's current clock, zone and permissions. */
+export function createSync(
+  context: Context,
+  refreshReports: () => Promise<void>,
+): Sync {
   const { store, work, newId } = context;
   const leaving = new Set<string>();
   /** By profile id. */
@@ -94,6 +98,7 @@ export function createSync(context: Context): Sync {
     reports: createReports(context, {
       identity,
       session,
+      refreshReports,
       onAcknowledged: pullSoon,
     }),
     signOut: createLane(context, "sync.signOut", account.signOutFormerProfiles),
