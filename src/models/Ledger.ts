@@ -31,8 +31,8 @@ const ArmedAlarm = v.object({
   timing: v.nullable(Timing),
   /** The `setAt` of a newer time that waits for my yes. */
   heldSetAt: v.nullable(v.number()),
-  /** The timing that stood before an edit of mine that is still queued. */
-  beforeMyEdit: v.nullable(Timing),
+  /** `timing` without this phone's queued edits. It stays armed while a newer time is held. */
+  confirmedTiming: v.nullable(Timing),
   /** The next ring. Only this one and later ones can ring late, or be missed. */
   awaited: v.nullable(Slot),
   /** A ring that keeps its old time, because word of the new one came too late. */

@@ -213,6 +213,23 @@ describe("Android's backstop", () => {
     expect([rang(phone), outcomes(phone)]).toEqual([[], ["phoneOff"]]);
   });
 
+  it("has its record applied once while storage writes fail", async () => {
+    const phone = await locked();
+    phone.powerOff();
+    await until(phone, "09:00");
+    await act(phone, "powerOn", { locked: true });
+    await until(phone, "09:01");
+    const maxStepCount = 100;
+    let stepCount = 0;
+    phone.app.fault = (call, moment) => {
+      if (call === "storage.write") throw new Error("storage.write failed");
+      if (call === "scheduler.records" && moment === "before") stepCount += 1;
+      if (stepCount === maxStepCount) phone.kill();
+    };
+    await act(phone, "unlock");
+    expect(stepCount).toBeLessThan(maxStepCount);
+  });
+
   it("hands a ring over to the app at the unlock", async () => {
     const phone = await locked();
     await act(phone, "unlock");

@@ -4,6 +4,7 @@ import {
   armedRings,
   dismissEverything,
   hours,
+  minutes,
   named,
   outcomes,
   rang,
@@ -106,6 +107,14 @@ describe("AlarmKit", () => {
     ]);
   });
 
+  it("keeps ringing when the app opens and detects a zone change", async () => {
+    const { phone } = await withAlarm({}, { model: "ios" });
+    await act(phone, "setZone", "Europe/London");
+    await until(phone, "07:01");
+    await act(phone, "open");
+    expect(phone.sounding()).toHaveLength(1);
+  });
+
   it("has a Stop that answers for me only", async () => {
     const { anna, ben, groupId } = await createFamily({ model: "ios" });
     await addAlarm(anna, groupId, { responseMode: "together" });
@@ -141,6 +150,14 @@ describe("an older iPhone", () => {
       "07:02:30",
     ]);
     expect(outcomes(phone)).toEqual(["unanswered"]);
+  });
+
+  it("stays silent when the clock is set 35 minutes past an alarm with the app open", async () => {
+    const { phone } = await withAlarm({}, { model: "olderIos" });
+    await act(phone, "open");
+    await act(phone, "moveClock", minutes(95));
+    await until(phone, "06:30");
+    expect(rang(phone)).toEqual([]);
   });
 
   it("snoozes from the tap, when Snooze is pressed after the chain", async () => {

@@ -78,6 +78,15 @@ describe("quiet hours", () => {
     ]);
   });
 
+  it("arm nothing when my edit of a held new alarm is refused", async () => {
+    const { anna, ben, id } = await withQuietBen(3);
+    await setOffline(ben);
+    await move(ben, id, 9);
+    await move(anna, id, 23);
+    await setOffline(ben, false);
+    expect([heldOn(ben), nextOn(ben, id)]).toEqual([["23:00"], null]);
+  });
+
   it("keep the time that I had agreed to, when my own edit loses to a move into them", async () => {
     const { anna, ben, id } = await withQuietBen(7);
     await setOffline(ben);

@@ -136,7 +136,7 @@ export function releasing(
     draft.ledger.alarms[alarmId] = {
       timing,
       heldSetAt: null,
-      beforeMyEdit: null,
+      confirmedTiming: timing,
       awaited: null,
       kept: null,
       spent: null,

@@ -20,6 +20,8 @@ export function createLookout({ services, store, time }: Context) {
     cap: 50,
     rungBy: services.device.os === "android" ? "app" : "notification",
   };
+  /** The OS keeps a record until the ledger is stored. Applying it in every step could restart a ring that has ended. */
+  const appliedRecordIds = new Set<string>();
   let shownAt: number | null = null;
   let launched = false;
 
@@ -46,12 +48,14 @@ export function createLookout({ services, store, time }: Context) {
       }))
         seen.add(id);
     shownAt = state.live.foreground ? (shownAt ?? clock.monotonic()) : null;
+    const newRecords = records.filter(({ id }) => !appliedRecordIds.has(id));
+    for (const { id } of newRecords) appliedRecordIds.add(id);
     return {
       now: time.wall(),
       rungBy: traits.rungBy,
       onScreenMs: shownAt === null ? null : clock.monotonic() - shownAt,
       fired: fired.splice(0),
-      records: [...records, ...witnessed.splice(0)],
+      records: [...newRecords, ...witnessed.splice(0)],
       listed,
       blind,
       isUnread: (id) => unsure && !seen.has(id),

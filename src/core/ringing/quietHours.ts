@@ -25,7 +25,7 @@ export function isHeld(state: State, alarm: Alarm, offered: Timing): boolean {
   if (!groupId || !state.quietHours[groupId] || !state.profile) return false;
   const me = state.profile.id;
   const armed = state.ledger.alarms[alarm.id];
-  const agreed = [armed?.timing, armed?.beforeMyEdit].some(
+  const agreed = [armed?.timing, armed?.confirmedTiming].some(
     (timing) => timing?.date === offered.date && isSameTime(timing, offered),
   );
   const setByMe = alarm.updatedBy === me && alarm.setAt !== armed?.heldSetAt;

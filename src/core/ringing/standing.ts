@@ -50,9 +50,7 @@ export function standingOf(state: State, alarm: Alarm): Standing {
   const armed = state.ledger.alarms[alarm.id];
   const offered = timingOf(alarm, zone, armed?.timing);
   const held = isHeld(state, alarm, offered);
-  const timing = held
-    ? (armed?.beforeMyEdit ?? armed?.timing ?? null)
-    : offered;
+  const timing = held ? (armed?.confirmedTiming ?? null) : offered;
   const same = armed && equal(armed.timing, timing) ? armed : null;
   return {
     alarm,

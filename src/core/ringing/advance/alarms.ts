@@ -172,8 +172,7 @@ function advanceAlarm(turn: Turn, alarm: Alarm) {
   const next = {
     timing,
     heldSetAt: held ? alarm.setAt : null,
-    beforeMyEdit:
-      armed && isQueued ? (armed.beforeMyEdit ?? armed.timing) : null,
+    confirmedTiming: armed && isQueued ? armed.confirmedTiming : timing,
     awaited,
     kept,
     spent,

@@ -60,8 +60,24 @@ function takeFired(turn: Turn, entry: RingEntry) {
     enter(turn.draft, described, turn.now);
 }
 
+/** AlarmKit has sounded a listed entry whose time is past, even if the zone has changed since it was added. */
+function enterSystemRing(turn: Turn, entry: RingEntry) {
+  const occurrence = readPayload(entry);
+  // The ledger may have pruned an older occurrence.
+  const isRecent = turn.now - entry.at < repeatGuardMs;
+  if (!occurrence || !isRecent || held(turn, occurrence.id)) return;
+  const at = toSteady(turn.state, entry.at);
+  const orphan = turn.isUnread(occurrence.sourceId);
+  const soundedAt = occurrence.soundedAt ?? at;
+  enter(turn.draft, { ...occurrence, at, soundedAt, orphan }, turn.now);
+}
+
 /** Takes in what the OS has done since the last step. */
 export function takeEvidence(turn: Turn): void {
   for (const record of turn.records) takeRecord(turn, record);
   for (const entry of turn.fired) takeFired(turn, entry);
+  if (turn.rungBy !== "system") return;
+  for (const entry of turn.listed)
+    if (entry.kind === "ring" && entry.at <= turn.now)
+      enterSystemRing(turn, entry);
 }

@@ -100,21 +100,28 @@ function wasOff(
 }
 
 function wasSoundedByOs(
-  { state, rungBy, listed, unarmed, now }: Turn,
+  { state, rungBy, listed, fired, unarmed, now, onScreenMs }: Turn,
   ring: Occurrence,
 ): boolean {
   if (rungBy === "app" || wasOff(state, ring) || unarmed.has(ring.id))
     return false;
   // AlarmKit lists an entry while it rings; a notification leaves the list when it is delivered.
-  return rungBy === "system"
-    ? listed.some(
-        (entry) =>
-          entry.kind === "ring" &&
-          entry.alert.target === ring.id &&
-          entry.at <= now,
-      )
-    : isPermitted(state.live.permissions, rungBy) &&
-        !listed.some(({ id, at }) => id === entryIdOf(ring) && at > now);
+  if (rungBy === "system")
+    return listed.some(
+      (entry) =>
+        entry.kind === "ring" &&
+        entry.alert.target === ring.id &&
+        entry.at <= now,
+    );
+  // A notification that is delivered to the foreground app makes no sound.
+  const silentEntries =
+    onScreenMs === null
+      ? listed.filter(({ at }) => at > now)
+      : [...listed, ...fired];
+  return (
+    isPermitted(state.live.permissions, rungBy) &&
+    !silentEntries.some(({ id }) => id === entryIdOf(ring))
+  );
 }
 
 function whyMissed({ state, rungBy }: Turn, ring: Occurrence): Outcome {
