@@ -79,7 +79,10 @@ export function answerRings(
     if (pendingTargets.has(target)) return;
     pendingTargets.add(target);
     if (random.nextBoolean(94)) {
-      schedule(random.nextInteger(2000, 20_000), () => answerRing(target));
+      schedule(
+        random.nextInteger(1000, random.nextBoolean(70) ? 5000 : 20_000),
+        () => answerRing(target),
+      );
     } else {
       count("answer: none");
       schedule(ringTimeoutMs, () => pendingTargets.delete(target));

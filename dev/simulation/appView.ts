@@ -1,6 +1,6 @@
 import type { Core } from "../../src/core/core";
 import { alarmsOf, countdownsOf, groupsOf } from "../../src/core/sync/view";
-import { isCancel, targetId } from "../../src/core/sync/writes";
+import { isCancel, neededVersion, targetId } from "../../src/core/sync/writes";
 import type { State } from "../../src/models/State";
 import type { AppView, QueuedWrite } from "./oracle/trace";
 
@@ -44,11 +44,23 @@ export function hasViewChanged(state: State, previous: State): boolean {
   );
 }
 
+const intendedStates = {
+  pause: "paused",
+  resume: "running",
+  extend: undefined,
+  cancel: undefined,
+} as const;
+
 export function readQueuedWrites({ store }: Core): QueuedWrite[] {
   return store.get().outbox.map(({ key, write }) => ({
     idempotencyKey: key,
     route: write.route,
     targetId: targetId(write),
+    expectedVersion: neededVersion(write) ?? 0,
     isObsoleteWithoutTarget: write.route === "putChoice" || isCancel(write),
+    intendedState:
+      write.route === "changeCountdown"
+        ? intendedStates[write.input.action]
+        : undefined,
   }));
 }

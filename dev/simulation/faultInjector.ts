@@ -5,6 +5,9 @@ import type { Recorder } from "./recorder";
 
 const storageCalls = ["storage.write", "storage.remove", "keystore.write"];
 
+/** A launch makes a few hundred calls. Virtual time cannot advance while the app loops. */
+const maxBoundariesPerInstant = 20_000;
+
 class InjectedFault extends Error {}
 
 export function isInjectedFault(error: unknown): boolean {
@@ -16,7 +19,7 @@ export function isInjectedFault(error: unknown): boolean {
 
 /** Kills the app at a chosen service call, and makes its storage writes fail. */
 export function createFaultInjector(
-  { count }: Environment,
+  { time, count }: Environment,
   phone: Phone,
   recorder: Recorder,
   random: Random,
@@ -34,7 +37,22 @@ export function createFaultInjector(
     },
   };
 
+  let currentInstant = { at: 0, boundaryCount: 0 };
+
+  function detectInfiniteLoop(call: string) {
+    if (currentInstant.at !== time.now())
+      currentInstant = { at: time.now(), boundaryCount: 0 };
+    if (++currentInstant.boundaryCount < maxBoundariesPerInstant) return;
+    phone.app.crashes.push({
+      error: `infinite loop at ${new Date(time.now()).toISOString()}`,
+      where: call,
+    });
+    injector.recordProcessDeath(call);
+    phone.kill();
+  }
+
   phone.app.fault = (call, boundary) => {
+    detectInfiniteLoop(call);
     if (injector.boundariesUntilDeath-- === 0) {
       injector.boundariesUntilDeath = Infinity;
       count("fault: process death at an await");

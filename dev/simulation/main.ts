@@ -3,11 +3,12 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { startFakeBackend, startRealServer } from "./backends";
-import { formatFailure, formatSummary } from "./report";
+import { formatFailure, formatSummary, formatTotals } from "./report";
 import type { Scenario } from "./scenario";
-import { checkScenario, searchForViolation } from "./search";
+import { checkScenario, searchForViolations } from "./search";
 
 const outputDirectory = "dist/simulation";
+const scenariosPerProgressLine = 50;
 
 function parseInteger(optionName: string, text: string, min: number): number {
   const value = Number(text);
@@ -18,8 +19,11 @@ function parseInteger(optionName: string, text: string, min: number): number {
   return value;
 }
 
-async function saveScenario(scenario: Scenario, seed: number): Promise<string> {
-  const filePath = path.join(outputDirectory, `seed-${seed}.json`);
+async function saveScenario(
+  scenario: Scenario,
+  fileName: string,
+): Promise<string> {
+  const filePath = path.join(outputDirectory, fileName);
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(filePath, JSON.stringify(scenario, null, 2));
   return filePath;
@@ -33,6 +37,7 @@ async function runCommand(): Promise<number> {
       days: { type: "string", default: "1000" },
       server: { type: "boolean", default: false },
       "shrink-seconds": { type: "string", default: "60" },
+      "max-failures": { type: "string", default: "1" },
       replay: { type: "string" },
     },
   });
@@ -48,22 +53,30 @@ async function runCommand(): Promise<number> {
   }
 
   const seed = parseInteger("seed", values.seed, 0);
-  const result = await searchForViolation({
+  const result = await searchForViolations({
     seed,
     phoneDays: parseInteger("days", values.days, 1),
     shrinkTimeoutMs:
       parseInteger("shrink-seconds", values["shrink-seconds"], 0) * 1000,
+    maxFailureCount: parseInteger("max-failures", values["max-failures"], 1),
     startBackend,
+    async onFailure(run, scenarioNumber) {
+      const filePath = await saveScenario(
+        run.scenario,
+        `seed-${seed}-scenario-${scenarioNumber}.json`,
+      );
+      console.log(formatFailure(run));
+      console.log(
+        `Replay: npm run simulate -- --replay ${filePath}${values.server ? " --server" : ""}`,
+      );
+    },
+    onProgress(progress) {
+      if (progress.scenarioCount % scenariosPerProgressLine === 0)
+        console.error(formatTotals(progress));
+    },
   });
   console.log(formatSummary(result));
-  if (!result.failure) return 0;
-
-  const filePath = await saveScenario(result.failure.scenario, seed);
-  console.log(formatFailure(result.failure));
-  console.log(
-    `Replay: npm run simulate -- --replay ${filePath}${values.server ? " --server" : ""}`,
-  );
-  return 1;
+  return Number(result.failureCount > 0);
 }
 
 runCommand().then(

@@ -6,6 +6,7 @@ import { createScriptedHolder } from "../phone/scriptedHolder";
 import type { Environment } from "./environment";
 import { createFaultInjector } from "./faultInjector";
 import { createNetwork } from "./network";
+import type { TraceEvent } from "./oracle/trace";
 import { createRandom } from "./random";
 import {
   createRecorder,
@@ -25,18 +26,19 @@ export type Participant = ReturnType<typeof createParticipant>;
 
 const randomStreamsPerPhone = 4;
 
-function isPermittedToRing({
-  model,
-  permissions,
-  entries,
-}: PhoneData): boolean {
+function isPermittedToRing({ model, permissions }: PhoneData): boolean {
   const { notifications, exactAlarms, background } = permissions;
   if (model === "android") return notifications && exactAlarms && background;
-  const usesAlarmKit =
-    model === "ios" &&
-    exactAlarms &&
-    !Object.values(entries).some((slot) => slot.isNotification);
-  return notifications || usesAlarmKit;
+  return notifications || (model === "ios" && exactAlarms);
+}
+
+/** AlarmKit is permitted, but the entries predate that and need the notification permission. */
+function holdsBlockedNotifications(data: PhoneData): boolean {
+  return (
+    isPermittedToRing(data) &&
+    !data.permissions.notifications &&
+    Object.values(data.entries).some((slot) => slot.isNotification)
+  );
 }
 
 /** A simulated phone with its network link, fault injector and trace recorder. */
@@ -98,11 +100,10 @@ export function createParticipant(
       isNetworkHealthy: !data.airplane && !network.isDegraded,
       clockOffsetMs: data.clockLead,
     };
-    recorder.events.splice(eventIndex, 0, {
-      type: "device",
-      device,
-      at: time.now(),
-    });
+    const events: TraceEvent[] = [{ type: "device", device, at: time.now() }];
+    if (holdsBlockedNotifications(data))
+      events.push({ type: "disarm", at: time.now() });
+    recorder.events.splice(eventIndex, 0, ...events);
   }
 
   /** Brings the app to the foreground, and leaves it after `durationMs`. */

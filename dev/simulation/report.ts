@@ -92,18 +92,17 @@ export function formatFailure({
   );
 }
 
-export function formatSummary({
+export function formatTotals({
   scenarioCount,
   phoneDays,
-  counters,
-  failure,
+  failureCount,
 }: SearchResult): string {
-  const counterLines = [...counters]
+  return `${Math.floor(phoneDays)} phone-days in ${scenarioCount} scenarios, ${failureCount} with a violation`;
+}
+
+export function formatSummary(result: SearchResult): string {
+  const counterLines = [...result.counters]
     .sort(([a], [b]) => a.localeCompare(b))
     .map(([name, value]) => `${String(value).padStart(9)}  ${name}`);
-  const outcome = failure ? "stopped at a violation" : "0 violations";
-  return [
-    ...counterLines,
-    `${scenarioCount} scenarios, ${Math.floor(phoneDays)} phone-days, ${outcome}`,
-  ].join("\n");
+  return [...counterLines, formatTotals(result)].join("\n");
 }

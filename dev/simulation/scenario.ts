@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { dayMs, minuteMs } from "./oracle/tolerances";
 import type { PhoneSetup } from "./participant";
 import { alarmSteps } from "./steps/alarms";
 import { deviceSteps } from "./steps/device";
@@ -53,25 +54,19 @@ const startDateArbitrary = fc.constantFrom(
   "2027-12-27",
 );
 
+const createDelayOption = (weight: number, min: number, max: number) => ({
+  weight,
+  arbitrary: fc.record({ delayMs: fc.integer({ min, max }) }),
+});
+
+/** Steps come in bursts, often next to a ring, with idle days between them. */
 const startArbitrary: fc.Arbitrary<Step["start"]> = fc.oneof(
-  {
-    weight: 2,
-    arbitrary: fc.record({ delayMs: fc.integer({ min: 1, max: 10_000 }) }),
-  },
+  createDelayOption(3, 1, 10_000),
+  createDelayOption(4, 10_000, 40 * minuteMs),
+  createDelayOption(2, 40 * minuteMs, dayMs / 2),
+  createDelayOption(1, dayMs / 2, 8 * dayMs),
   {
     weight: 3,
-    arbitrary: fc.record({
-      delayMs: fc.integer({ min: 10_000, max: 40 * 60_000 }),
-    }),
-  },
-  {
-    weight: 2,
-    arbitrary: fc.record({
-      delayMs: fc.integer({ min: 40 * 60_000, max: 10 * 3_600_000 }),
-    }),
-  },
-  {
-    weight: 2,
     arbitrary: fc.record({
       nextRingOffsetMs: fc.constantFrom(
         -900_000,
@@ -106,11 +101,34 @@ function createStepArbitrary(
     .map((step) => ({ ...step, ...overrides }));
 }
 
-const randomStepArbitrary = fc.oneof(
-  ...Object.entries(stepDefinitions).map(([name, { weight }]) => ({
-    weight,
-    arbitrary: createStepArbitrary(name as StepName),
-  })),
+function createWeightedArbitrary(
+  steps: Partial<Record<StepName, StepDefinition>>,
+): fc.Arbitrary<Step> {
+  return fc.oneof(
+    ...Object.entries(steps).map(([name, { weight }]) => ({
+      weight,
+      arbitrary: createStepArbitrary(name as StepName),
+    })),
+  );
+}
+
+const anyStepArbitrary = createWeightedArbitrary(stepDefinitions);
+
+/** A device step, and then another step on the same phone while the first one's fault lasts. */
+const overlappingStepsArbitrary = fc
+  .tuple(
+    createWeightedArbitrary(deviceSteps),
+    anyStepArbitrary,
+    fc.integer({ min: 1, max: 30_000 }),
+  )
+  .map(([first, second, delayMs]) => [
+    first,
+    { ...second, phoneIndex: first.phoneIndex, start: { delayMs } },
+  ]);
+
+const stepGroupArbitrary = fc.oneof(
+  { weight: 3, arbitrary: anyStepArbitrary.map((step) => [step]) },
+  { weight: 2, arbitrary: overlappingStepsArbitrary },
 );
 
 const createSetupStep = (name: StepName, phoneIndex: number) =>
@@ -139,15 +157,15 @@ export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc
       fc.array(phoneArbitrary, { minLength: 2, maxLength: maxPhoneCount }),
     ),
     setupSteps: fc.noShrink(setupArbitrary),
-    randomSteps: fc.array(fc.noShrink(randomStepArbitrary), {
-      maxLength: 200,
+    stepGroups: fc.array(fc.noShrink(stepGroupArbitrary), {
+      maxLength: 100,
       size: "max",
     }),
   })
-  .map(({ startDate, phones, setupSteps, randomSteps }) => ({
+  .map(({ startDate, phones, setupSteps, stepGroups }) => ({
     startDate,
     phones,
-    steps: [...setupSteps, ...randomSteps].map((step) => ({
+    steps: [...setupSteps, ...stepGroups.flat()].map((step) => ({
       ...step,
       phoneIndex: step.phoneIndex % phones.length,
     })),

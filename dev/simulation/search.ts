@@ -18,15 +18,19 @@ export interface SearchOptions {
   seed: number;
   phoneDays: number;
   shrinkTimeoutMs: number;
+  /** The search stops after this many scenarios with a violation. */
+  maxFailureCount: number;
   startBackend: StartBackend;
+  /** Receives each scenario with a violation, shrunk. */
+  onFailure(run: CheckedRun, scenarioNumber: number): Promise<void>;
+  onProgress(result: SearchResult): void;
 }
 
 export interface SearchResult {
   scenarioCount: number;
   phoneDays: number;
   counters: Map<string, number>;
-  /** The shrunk run of the first scenario with a violation. */
-  failure: CheckedRun | null;
+  failureCount: number;
 }
 
 export async function checkScenario(
@@ -64,8 +68,8 @@ async function shrinkFailure(
   return smallest;
 }
 
-/** Checks random scenarios until they total `options.phoneDays`, or one has a violation. */
-export async function searchForViolation(
+/** Checks random scenarios until they total `options.phoneDays`. */
+export async function searchForViolations(
   options: SearchOptions,
 ): Promise<SearchResult> {
   const random = createRandom(options.seed);
@@ -73,12 +77,15 @@ export async function searchForViolation(
     scenarioCount: 0,
     phoneDays: 0,
     counters: new Map(),
-    failure: null,
+    failureCount: 0,
   };
   const count = (name: string) =>
     result.counters.set(name, (result.counters.get(name) ?? 0) + 1);
 
-  while (result.phoneDays < options.phoneDays && !result.failure) {
+  while (
+    result.phoneDays < options.phoneDays &&
+    result.failureCount < options.maxFailureCount
+  ) {
     const scenarioSeed = random.nextInteger(0, 2 ** 31 - 1);
     for (const scenario of fc.sample(
       scenarioArbitrary,
@@ -88,8 +95,13 @@ export async function searchForViolation(
       result.scenarioCount += 1;
       result.phoneDays +=
         (scenario.phones.length * (run.trace.until - run.trace.from)) / dayMs;
-      if (run.violations.length > 0)
-        result.failure = await shrinkFailure(run, scenarioSeed, options);
+      options.onProgress(result);
+      if (run.violations.length === 0) continue;
+      result.failureCount += 1;
+      await options.onFailure(
+        await shrinkFailure(run, scenarioSeed, options),
+        result.scenarioCount,
+      );
     }
   }
   return result;

@@ -1,4 +1,5 @@
 import type { Alarm, AlarmResponse } from "@social-clock/contract";
+import isEqual from "fast-deep-equal";
 
 import { getInstant } from "./calendar";
 import type { Observation, Occurrence, Slot } from "./schedule";
@@ -73,6 +74,12 @@ export function createOccurrence(
   };
 }
 
+/** The last result for each alarm row. Most views repeat the inputs of the previous one. */
+const occurrenceCache = new WeakMap<
+  Alarm,
+  { inputs: unknown[]; occurrences: Occurrence[] }
+>();
+
 /** The occurrences of `timing`, without the dates that the group or the user has skipped or paused. */
 export function listOccurrences(
   { view, dates }: Observation,
@@ -81,6 +88,10 @@ export function listOccurrences(
   answers: AlarmResponse[],
 ): Occurrence[] {
   const choice = findChoice(view, alarm);
+  const inputs = [dates, view.zone, choice, timing, answers];
+  const cached = occurrenceCache.get(alarm);
+  if (cached && isEqual(cached.inputs, inputs)) return cached.occurrences;
+
   const exceptions = choice ? [alarm, choice] : [alarm];
   const isExcluded = (date: string) =>
     exceptions.some(
@@ -88,7 +99,7 @@ export function listOccurrences(
         skipDates.includes(date) || date < (pausedUntil ?? ""),
     );
   const { wallTime, pinnedZone } = timing;
-  return dates
+  const occurrences = dates
     .filter((date) => isScheduledOn(timing, date) && !isExcluded(date))
     .map((date) =>
       createOccurrence(
@@ -98,4 +109,6 @@ export function listOccurrences(
         answers,
       ),
     );
+  occurrenceCache.set(alarm, { inputs, occurrences });
+  return occurrences;
 }

@@ -107,10 +107,27 @@ export function updateAlarmSchedule(
       .sort((a, b) => a.dueAt - b.dueAt);
   }
 
+  const isOver = Boolean(
+    timing?.date &&
+    ((before?.isOver && !isTimingChanged) ||
+      occurrences.some(({ isSuppressed }) => isSuppressed)),
+  );
+  if (isOver)
+    occurrences = occurrences.map((occurrence) => ({
+      ...occurrence,
+      isSuppressed: true,
+    }));
+
   const confirmedAlarm =
     view.confirmedGroups[alarm.groupId ?? ""]?.alarms[alarm.id];
   const hasQueuedEdit =
     before && confirmedAlarm && confirmedAlarm.version !== alarm.version;
+  // A personal one-off counts as armed from its `setAt`, even if the app died before displaying it.
+  const isNewPersonalOneOff = (dueAt: number) =>
+    isTimingChanged &&
+    !alarm.groupId &&
+    Boolean(timing?.date) &&
+    dueAt > alarm.setAt;
   return {
     isEnabled,
     occurrences,
@@ -118,18 +135,21 @@ export function updateAlarmSchedule(
     overdueKeys: occurrences
       .filter(({ dueAt }) => dueAt <= now && now - dueAt < lateLimitMs)
       .filter(
-        ({ key }) =>
-          key === lateMove?.moved.key || findArmedOccurrence(previous, key),
+        ({ key, dueAt }) =>
+          isNewPersonalOneOff(dueAt) ||
+          key === lateMove?.moved.key ||
+          findArmedOccurrence(previous, key),
       )
       .map(({ key }) => key),
-    generation:
-      previous.generation +
-      Number(isOwnTimeChange(observation, alarm, before?.timing, timing)),
+    generation: isOwnTimeChange(observation, alarm, before?.timing, timing)
+      ? alarm.setAt
+      : previous.generation,
     alarm: {
       timing,
       confirmedTiming: hasQueuedEdit ? before.confirmedTiming : timing,
       heldSetAt: isHeld ? alarm.setAt : null,
       keptSlot,
+      isOver,
       snoozeMin: alarm.snoozeMin,
       isTogether: alarm.responseMode === "together",
       answers,

@@ -58,9 +58,10 @@ export function updateCountdownSchedule(
   );
 
   // Only the latest past end rings, and only if the phone was waiting for it.
+  // It waits for the last end of a personal timer from the start.
   const awaitedSec =
     previous.occurrences.find(({ dueAt }) => dueAt > previous.checkedAt)
-      ?.endSec ?? Infinity;
+      ?.endSec ?? (groupId ? Infinity : countdown.durationSec);
   const latest = occurrences.findLast(({ dueAt }) => dueAt <= now);
   const isOverdue =
     latest &&

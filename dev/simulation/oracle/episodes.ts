@@ -1,10 +1,16 @@
-import { type Frame, getInterval } from "./frame";
+import {
+  type Frame,
+  getInterval,
+  hasUnobservedClockChange,
+  type Interval,
+} from "./frame";
 import {
   findArmedOccurrence,
   type Occurrence,
   type Schedule,
 } from "./schedule";
 import {
+  fallbackDelayMs,
   lateLimitMs,
   lateRingDelayMs,
   onTimeToleranceMs,
@@ -20,53 +26,85 @@ export interface Episode {
   key: string;
   sounds: [Sound, ...Sound[]];
   presses: Press[];
-  /** The armed occurrences that were due when the first sound started. */
+  /** The armed occurrences that were due when a sound started. Empty if none was due for the first sound. */
   causes: Occurrence[];
 }
 
-function listCauses(
+/** When the entry behind `sound` fired. Android's backstop sounds an entry that fired earlier and was never claimed. */
+export function getTriggerInterval(
   frames: Frame[],
-  { sourceId, key, from }: Sound,
-): Occurrence[] {
-  const interval = getInterval(frames, from);
-  const now = from + interval.lastFrame.device.clockOffsetMs;
+  { by, from }: Sound,
+): Interval {
+  return getInterval(
+    frames,
+    by === "backstop" ? from - fallbackDelayMs.android : from,
+    from,
+  );
+}
+
+function listCauses(frames: Frame[], sound: Sound): Occurrence[] {
+  const interval = getTriggerInterval(frames, sound);
+  const wallTimes = interval.frames.map(
+    ({ device }) => sound.from + device.clockOffsetMs,
+  );
   return interval
-    .listSchedules(sourceId)
-    .flatMap((schedule) => findArmedOccurrence(schedule, key) ?? [])
-    .filter(
-      ({ dueAt }) =>
-        now >= dueAt - onTimeToleranceMs &&
-        now < dueAt + lateLimitMs + lateRingDelayMs,
+    .listSchedules(sound.sourceId)
+    .flatMap((schedule) => findArmedOccurrence(schedule, sound.key) ?? [])
+    .filter(({ dueAt }) =>
+      wallTimes.some(
+        (now) =>
+          now >= dueAt - onTimeToleranceMs &&
+          now < dueAt + lateLimitMs + lateRingDelayMs,
+      ),
     );
+}
+
+/** False if `sound`, which has the same key as `episode`, is a new first ring. */
+function continuesEpisode(
+  frames: Frame[],
+  episode: Episode,
+  sound: Sound,
+  isDue: boolean,
+): boolean {
+  const [first] = episode.sounds;
+  // The app cannot know when iOS delivered a past entry.
+  if (isDue && episode.causes.length === 0 && isStaleDelivery(frames, first))
+    return false;
+  if (sound.from - first.from < repeatGuardMs) return true;
+  // Setting the clock back delays a snooze until the app runs again.
+  return (
+    !isDue &&
+    hasUnobservedClockChange(getInterval(frames, first.from, sound.from))
+  );
 }
 
 export function listEpisodes(phone: PhoneTrace, frames: Frame[]): Episode[] {
   const episodes: Episode[] = [];
-  const findEpisode = ({ sourceId, key }: Sound | Press, at: number) =>
+  const findLastEpisode = ({ sourceId, key }: Sound | Press, at: number) =>
     episodes.findLast(
       (episode) =>
         episode.sourceId === sourceId &&
         episode.key === key &&
-        at >= episode.sounds[0].from &&
-        at - episode.sounds[0].from < repeatGuardMs,
+        episode.sounds[0].from <= at,
     );
 
   for (const sound of phone.sounds) {
     const { sourceId, key } = sound;
-    const episode = findEpisode(sound, sound.from);
-    if (episode) episode.sounds.push(sound);
-    else
-      episodes.push({
-        sourceId,
-        key,
-        sounds: [sound],
-        presses: [],
-        causes: listCauses(frames, sound),
-      });
+    const episode = findLastEpisode(sound, sound.from);
+    const causes = listCauses(frames, sound);
+    if (
+      episode &&
+      continuesEpisode(frames, episode, sound, causes.length > 0)
+    ) {
+      episode.sounds.push(sound);
+      if (episode.causes.length > 0) episode.causes.push(...causes);
+    } else {
+      episodes.push({ sourceId, key, sounds: [sound], presses: [], causes });
+    }
   }
   for (const event of phone.events)
     if (event.type === "press")
-      findEpisode(event, event.at)?.presses.push(event);
+      findLastEpisode(event, event.at)?.presses.push(event);
   return episodes;
 }
 

@@ -23,7 +23,7 @@ export interface Frame {
   faults: FaultKind[];
   /** The app ran at `at` without a fault, so storage and the OS must match `view`. */
   isReconciled: boolean;
-  isForceStopped: boolean;
+  isDisarmed: boolean;
   /** The wall clock was set after the last reconciled frame. */
   hasUnobservedClockChange: boolean;
 }
@@ -59,7 +59,7 @@ export const initialFrame: Frame = {
   transitions: [],
   faults: [],
   isReconciled: false,
-  isForceStopped: false,
+  isDisarmed: false,
   hasUnobservedClockChange: false,
 };
 
@@ -70,8 +70,8 @@ export function getSchedules(
   return schedules.get(sourceId) ?? [absentSchedule];
 }
 
-export function canRing({ device, isForceStopped }: Frame): boolean {
-  return device.isPowered && device.isPermitted && !isForceStopped;
+export function canRing({ device, isDisarmed }: Frame): boolean {
+  return device.isPowered && device.isPermitted && !isDisarmed;
 }
 
 /** The frames that overlap a closed time interval. */
@@ -105,4 +105,16 @@ export function getInterval(
     listSchedules: (sourceId) =>
       states.flatMap((state) => getSchedules(state, sourceId)),
   };
+}
+
+/** True if the app could not compensate for a change of the wall clock at once, or at all. */
+export function hasUnobservedClockChange({
+  frames,
+  lastFrame,
+}: Interval): boolean {
+  return frames.some(
+    (frame) =>
+      frame.hasUnobservedClockChange ||
+      frame.view.steadyOffsetMs !== lastFrame.view.steadyOffsetMs,
+  );
 }

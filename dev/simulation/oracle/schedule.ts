@@ -46,6 +46,8 @@ export interface AlarmState {
   heldSetAt: number | null;
   /** An occurrence that keeps its old time because the phone received a move too late. */
   keptSlot: Slot | null;
+  /** A one-off that an answer has settled. A zone change does not arm it again. */
+  isOver: boolean;
   snoozeMin: number;
   isTogether: boolean;
   /** The answers that apply to this phone. */

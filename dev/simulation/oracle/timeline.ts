@@ -89,11 +89,12 @@ function buildFrame(
     faults: [],
     transitions: [previous.schedules],
   };
+  const lastViewEvent = events.findLast(({ type }) => type === "view");
   let current = previous.schedules;
 
   for (const event of events) {
     if (event.type === "fault") frame.faults.push(event.kind);
-    if (event.type === "forceStop") frame.isForceStopped = true;
+    if (event.type === "disarm") frame.isDisarmed = true;
     if (event.type === "device") {
       frame.hasUnobservedClockChange ||=
         event.device.clockOffsetMs !== frame.device.clockOffsetMs;
@@ -101,11 +102,14 @@ function buildFrame(
     }
     if (event.type === "view") {
       frame.view = event.view;
-      current = updateSchedules(
+      const updated = updateSchedules(
         current,
         createObservation(phone, dates, frame, event.view),
       );
-      frame.transitions.push(current);
+      frame.transitions.push(updated);
+      // The app may process several changes of one instant together, and so skip a view.
+      current =
+        event === lastViewEvent ? updated : mergeSchedules([current, updated]);
     }
     if (event.type === "quietHoursDecision") {
       const { alarms, zone } = frame.view;
@@ -124,7 +128,7 @@ function buildFrame(
     return {
       ...frame,
       schedules: current,
-      isForceStopped: false,
+      isDisarmed: false,
       hasUnobservedClockChange: false,
     };
   // After a fault, storage and the OS may each hold any state of this instant.

@@ -41,8 +41,12 @@ export interface QueuedWrite {
   idempotencyKey: string;
   route: RouteName;
   targetId: string;
+  /** 0 if the write does not depend on a version. */
+  expectedVersion: number;
   /** A refusal needs no notice if the target has been deleted: a cancel, or a member's own choice. */
   isObsoleteWithoutTarget: boolean;
+  /** A refused pause or resume needs no notice if the countdown is in this state anyway. */
+  intendedState?: Countdown["state"];
 }
 
 export type FaultKind = "processDeath" | "storageFailure";
@@ -52,8 +56,8 @@ export type TraceEventBody =
   /** The app is running, and displays `view`. */
   | { type: "view"; view: AppView }
   | { type: "fault"; kind: FaultKind; call?: string }
-  /** Android has dropped the app's alarms. */
-  | { type: "forceStop" }
+  /** The entries that the OS holds cannot ring until the app runs again. */
+  | { type: "disarm" }
   | { type: "press"; sourceId: string; key: string; action: string }
   | { type: "quietHoursDecision"; alarmId: string }
   | { type: "actionStarted" }

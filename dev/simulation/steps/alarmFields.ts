@@ -30,7 +30,7 @@ export const timeArbitrary = fc.oneof(
 
 const recurrenceArbitrary = fc.oneof(
   {
-    weight: 3,
+    weight: 1,
     arbitrary: fc.record({ repeatDays: fc.constant([0, 1, 2, 3, 4, 5, 6]) }),
   },
   {
@@ -39,7 +39,7 @@ const recurrenceArbitrary = fc.oneof(
       repeatDays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
     }),
   },
-  { weight: 2, arbitrary: fc.record({ repeatDays: fc.constant([]) }) },
+  { weight: 3, arbitrary: fc.record({ repeatDays: fc.constant([]) }) },
   { weight: 1, arbitrary: fc.record({ daysFromToday: fc.nat(3) }) },
   {
     weight: 2,

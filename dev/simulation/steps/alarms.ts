@@ -37,8 +37,8 @@ import {
   waitInApp,
 } from "./userAction";
 
-/** Four daily alarms are enough to reach the smallest OS cap of a scenario. */
-const maxAlarmCount = 4;
+/** Three repeating alarms are enough to reach the smallest OS cap of a scenario. */
+const maxAlarmCount = 3;
 
 const alarmIndex = indexArbitrary;
 const scope = fc.constantFrom("me", "everyone");

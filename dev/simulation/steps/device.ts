@@ -27,16 +27,16 @@ function defineFault<Params extends object | null>(
 
 export const deviceSteps = {
   openApp: defineStep(
-    6,
+    4,
     fc.record({ durationMin: fc.constantFrom(1, 1, 5, 15) }),
     ({ participant }, params) =>
       participant.openApp(params.durationMin * minuteMs),
   ),
-  backgroundFetch: defineStep(10, noParams, ({ participant }) =>
+  backgroundFetch: defineStep(6, noParams, ({ participant }) =>
     participant.phone.send({ type: "backgroundFetch" }),
   ),
 
-  killApp: defineFault(8, noParams, ({ participant: { phone, injector } }) => {
+  killApp: defineFault(4, noParams, ({ participant: { phone, injector } }) => {
     injector.recordProcessDeath();
     phone.kill();
   }),
@@ -47,13 +47,13 @@ export const deviceSteps = {
       const { phone, injector, recorder } = participant;
       injector.recordProcessDeath();
       if (phone.data.model === "android")
-        recorder.recordEvent({ type: "forceStop" });
+        recorder.recordEvent({ type: "disarm" });
       if (isUpdate) phone.updateApp();
       else phone.forceStop();
     },
   ),
   reboot: defineFault(
-    4,
+    6,
     fc.record({ durationMin, lockedMin: fc.constantFrom(0, 0, 10, 240) }),
     ({ participant: { phone, injector }, scheduleTask }, { lockedMin }) => {
       injector.recordProcessDeath();
@@ -110,7 +110,7 @@ export const deviceSteps = {
     },
   ),
   airplaneMode: defineFault(
-    4,
+    5,
     fc.record({ durationMin: fc.constantFrom(5, 45, 180, 600, 2000) }),
     ({ participant: { phone } }) => {
       phone.setAirplane(true);
@@ -126,7 +126,7 @@ export const deviceSteps = {
     },
   ),
   breakStorage: defineFault(
-    3,
+    5,
     fc.record({ durationMin, failurePercent: fc.constantFrom(30, 100) }),
     ({ participant: { injector } }, { failurePercent }) => {
       injector.storageFailurePercent = failurePercent;

@@ -14,10 +14,10 @@ export function checkClocks({
     const previous = frames[index - 1] ?? frame;
     hasRebooted ||= !frame.device.isPowered;
     const jumpMs = frame.view.steadyOffsetMs - previous.view.steadyOffsetMs;
-    if (
-      Math.abs(jumpMs) > onTimeToleranceMs &&
-      !(hasRebooted && previous.hasUnobservedClockChange)
-    )
+    const wasClockSet =
+      previous.hasUnobservedClockChange ||
+      frame.device.clockOffsetMs !== previous.device.clockOffsetMs;
+    if (Math.abs(jumpMs) > onTimeToleranceMs && !(hasRebooted && wasClockSet))
       fail("clock error", frame.at, `the steady clock jumped by ${jumpMs} ms`);
     if (frame.isReconciled) hasRebooted = false;
   });

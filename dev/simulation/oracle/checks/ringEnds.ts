@@ -12,6 +12,7 @@ import {
   type CheckContext,
   getInterval,
   getSchedules,
+  hasUnobservedClockChange,
 } from "../frame";
 import {
   minuteMs,
@@ -119,6 +120,7 @@ function checkRingLength(context: CheckContext, episode: Episode) {
     atEnd.faults.includes("processDeath") ||
     !atEnd.frames.every(canRing) ||
     isNextPhaseDue ||
+    hasUnobservedClockChange(getInterval(context.frames, first.from, until)) ||
     mayBeEnded(context.frames, { ...episode, causes }, until);
   if (!hasReason)
     context.fail(

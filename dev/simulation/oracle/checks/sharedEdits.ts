@@ -1,16 +1,31 @@
-import type { Alarm, Collection, SyncReply } from "@social-clock/contract";
+import type { Alarm, Collection } from "@social-clock/contract";
 import isEqual from "fast-deep-equal";
 
-import type { CheckContext } from "../frame";
+import { type CheckContext, type Frame, getInterval } from "../frame";
 import type { QueuedWrite } from "../trace";
 
-function listServerRows(
-  { changes }: SyncReply,
-  collection: "alarms" | "countdowns",
-) {
-  return changes.flatMap(
-    ({ rows }): { id: string }[] => rows[collection] ?? [],
-  );
+/** True if `write`, refused at `refusedAt`, would have changed nothing in the data that the phone then loaded. */
+function isRefusalIrrelevant(
+  frames: Frame[],
+  write: QueuedWrite,
+  refusedAt: number,
+): boolean {
+  if (write.route === "postResponse") return true;
+  return getInterval(frames, refusedAt, Infinity).frames.some(({ view }) => {
+    const groups = Object.values(view.confirmedGroups);
+    const countdown = groups
+      .map(({ countdowns }) => countdowns[write.targetId])
+      .find(Boolean);
+    if (countdown)
+      return (
+        countdown.state === write.intendedState &&
+        countdown.version > write.expectedVersion
+      );
+    return (
+      write.isObsoleteWithoutTarget &&
+      !groups.some(({ alarms }) => alarms[write.targetId])
+    );
+  });
 }
 
 /** Each write that the app confirmed is accepted by the server, or reported to the user as refused. */
@@ -21,13 +36,8 @@ export function checkQueuedWrites({
   count,
   fail,
 }: CheckContext): void {
-  const { reportedRefusalKeys, serverSnapshot } = phone.finalState;
-  const targets = [
-    ...listServerRows(serverSnapshot, "alarms"),
-    ...listServerRows(serverSnapshot, "countdowns"),
-  ];
   const isReported = ({ idempotencyKey }: QueuedWrite) =>
-    reportedRefusalKeys.includes(idempotencyKey);
+    phone.finalState.reportedRefusalKeys.includes(idempotencyKey);
   const checkedKeys = new Set<string>();
 
   function checkWrite(
@@ -40,36 +50,23 @@ export function checkQueuedWrites({
     );
     if (attempts.some(({ output }) => output))
       return count("checked: queued write is accepted");
+    const [refusal] = attempts;
     // One notice covers a refused edit and the queued edits that were based on it.
     const baseWrites = earlierWrites.filter(
       ({ targetId }) => targetId === write.targetId,
     );
-    if (
-      isReported(write) ||
-      (attempts.length === 0 && baseWrites.some(isReported))
-    )
+    if (isReported(write) || (!refusal && baseWrites.some(isReported)))
       return count("checked: refused write is reported");
+    if (isRefusalIrrelevant(frames, write, refusal?.at ?? at)) return;
 
-    const isObsolete =
-      write.isObsoleteWithoutTarget &&
-      !targets.some(({ id }) => id === write.targetId);
-    if (attempts.length === 0)
-      fail(
-        "lost edit",
-        at,
-        `${write.route} of ${write.targetId} was never sent`,
-      );
-    else if (
-      write.route !== "postResponse" &&
-      !isObsolete &&
-      attempts[0]?.refusalCode !==
-        (write.isObsoleteWithoutTarget && "forbidden")
-    )
+    const description = `${write.route} of ${write.targetId}`;
+    if (refusal)
       fail(
         "unreported refusal",
-        at,
-        `${write.route} of ${write.targetId}: ${attempts[0]?.refusalCode}`,
+        refusal.at,
+        `${description}: ${refusal.refusalCode}`,
       );
+    else fail("lost edit", at, `${description} was never sent`);
   }
 
   for (const event of phone.events) {

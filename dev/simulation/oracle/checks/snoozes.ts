@@ -1,5 +1,10 @@
 import { type Episode, mayBeEnded } from "../episodes";
-import { canRing, type CheckContext, getInterval } from "../frame";
+import {
+  canRing,
+  type CheckContext,
+  getInterval,
+  hasUnobservedClockChange,
+} from "../frame";
 import { minuteMs, onTimeToleranceMs, ringTimeoutMs } from "../tolerances";
 import { getDeadline } from "./owedRings";
 
@@ -58,11 +63,12 @@ function checkSnooze(
   const sinceFirstSound = getInterval(frames, sounds[0].from, deadline);
   const isOwed =
     deadline <= trace.until &&
-    !presses.some(({ at }) => at > earliestAt && at <= deadline) &&
-    !mayBeEnded(frames, episode, deadline) &&
-    !sinceFirstSound.frames.some(
-      ({ hasUnobservedClockChange }) => hasUnobservedClockChange,
+    !presses.some(
+      ({ at, action }) =>
+        (at > earliestAt || action !== "snooze") && at <= deadline,
     ) &&
+    !mayBeEnded(frames, episode, deadline) &&
+    !hasUnobservedClockChange(sinceFirstSound) &&
     getInterval(frames, expectedAt, deadline).frames.every(canRing);
   if (!isOwed) return;
 

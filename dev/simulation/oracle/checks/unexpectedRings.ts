@@ -1,5 +1,14 @@
-import { type Episode, isEndedBy, isStaleDelivery } from "../episodes";
-import { type CheckContext, getInterval } from "../frame";
+import {
+  type Episode,
+  getTriggerInterval,
+  isEndedBy,
+  isStaleDelivery,
+} from "../episodes";
+import {
+  type CheckContext,
+  getInterval,
+  hasUnobservedClockChange,
+} from "../frame";
 import {
   maxSnoozeCount,
   minuteMs,
@@ -15,7 +24,9 @@ function findRepeatError(
   sound: Sound,
 ): string | null {
   const { sourceId, causes, sounds } = episode;
-  const presses = episode.presses.filter(({ at }) => at <= sound.from);
+  const presses = episode.presses.filter(
+    ({ at }) => at <= sound.from && at < sound.until,
+  );
   const sinceFirstSound = getInterval(frames, sounds[0].from, sound.from);
 
   const isStored = (at: number) =>
@@ -30,7 +41,7 @@ function findRepeatError(
   )
     return "it was answered on this phone";
 
-  const isEnded = getInterval(frames, sound.from)
+  const isEnded = getTriggerInterval(frames, sound)
     .listSchedules(sourceId)
     .every((schedule) => causes.every((cause) => isEndedBy(schedule, cause)));
   if (causes.length > 0 && isEnded)
@@ -39,9 +50,7 @@ function findRepeatError(
   // A fault can lose the record of a ring, and OS entries follow the wall clock until the app runs.
   const isTimingUncertain =
     sinceFirstSound.faults.length > 0 ||
-    sinceFirstSound.frames.some(
-      ({ hasUnobservedClockChange }) => hasUnobservedClockChange,
-    ) ||
+    hasUnobservedClockChange(sinceFirstSound) ||
     sounds.some(
       (other) => other.from < sound.from && isStaleDelivery(frames, other),
     );

@@ -1,0 +1,61 @@
+/** A bug that is planted in a copy of the source by replacing `original` with `replacement`. */
+export interface Mutation {
+  description: string;
+  filePath: string;
+  original: string;
+  replacement: string;
+  /** The simulation must report one of these rules. */
+  expectedRules: string[];
+}
+
+export const mutations: Mutation[] = [
+  {
+    description: "A rotation rings on its first day off",
+    filePath: "src/core/time/ringTimes.ts",
+    original: "position < rotation.daysOn",
+    replacement: "position <= rotation.daysOn",
+    expectedRules: ["unexpected ring"],
+  },
+  {
+    description: "An answered alarm rings again when the clock is set back",
+    filePath: "src/core/ringing/standing.ts",
+    original: "toWall(state, soundedAt) + repeatGuardMs",
+    replacement: "toWall(state, soundedAt) + 60_000",
+    expectedRules: ["repeated ring"],
+  },
+  {
+    description: "A ring that is 5 minutes late is missed",
+    filePath: "src/core/ringing/advance/rings.ts",
+    original: "steady - ring.at >= lateLimitMs",
+    replacement: "steady - ring.at >= 300_000",
+    expectedRules: ["missing ring"],
+  },
+  {
+    description: "An edit is confirmed although its storage write failed",
+    filePath: "src/core/storage/store.ts",
+    original: "await write(next)",
+    replacement: "await write(next).catch(() => undefined)",
+    expectedRules: ["lost edit"],
+  },
+  {
+    description: "A stale edit is dropped without a notice",
+    filePath: "src/core/sync/outcomes.ts",
+    original: "=> needsRefusalNotice(",
+    replacement: '=> code !== "stale_version" && needsRefusalNotice(',
+    expectedRules: ["unreported refusal", "lost edit"],
+  },
+  {
+    description: "The reconciler adds one entry beyond the OS cap",
+    filePath: "src/core/ringing/reconciler.ts",
+    original: "held.size >= cap",
+    replacement: "held.size > cap",
+    expectedRules: ["cap exceeded"],
+  },
+  {
+    description: "A phone without permission reports itself as armed",
+    filePath: "src/core/ringing/reports.ts",
+    original: 'return "permission"',
+    replacement: "return null",
+    expectedRules: ["false armed status"],
+  },
+];
