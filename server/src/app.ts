@@ -1,7 +1,7 @@
 import { limits } from "@social-clock/contract";
 import { fastify, LogController, type LogLevel } from "fastify";
 
-import type { Context, ReceiptChecker } from "./context.ts";
+import { createContext, type ReceiptChecker } from "./context.ts";
 import { connect } from "./database/connect.ts";
 import { migrate } from "./database/migrate.ts";
 import { serveFeed } from "./feed/serveFeed.ts";
@@ -15,7 +15,6 @@ import { serveHealth } from "./operations/health.ts";
 import { createMetricsServer } from "./operations/metrics.ts";
 import { keepPruning } from "./operations/pruning.ts";
 import { serveAudio } from "./sounds/serveAudio.ts";
-import { createSummaryLoader } from "./sync/summary.ts";
 
 interface Address {
   host: string;
@@ -64,13 +63,7 @@ export async function startServer(
   });
   const db = connect(databaseUrl, options.poolSize);
   app.addHook("onClose", () => db.destroy());
-  const context: Context = {
-    db,
-    loadSummary: createSummaryLoader(db),
-    now: () => Math.floor(options.now()),
-    checkReceipt: options.checkReceipt,
-    rateLimits: options.rateLimits,
-  };
+  const context = createContext(db, options);
 
   try {
     answerErrors(app);

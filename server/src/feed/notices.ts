@@ -1,5 +1,5 @@
 import type { PushMessage } from "@social-clock/contract";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { Database } from "../database/tables.ts";
 
@@ -18,10 +18,13 @@ export function sessionOf(tokenHash: Buffer): string {
 }
 
 /** An expression that sends a message to a group's present members. */
-export function tellMembers(groupId: string, message: PushMessage) {
+export function buildMemberNotification(
+  groupId: RawBuilder<unknown>,
+  messageJson: RawBuilder<unknown>,
+) {
   return sql`pg_notify(${sql.lit(channel)}, json_build_object(
-    'to', array(select profile_id from memberships where group_id = ${groupId}),
-    'message', ${JSON.stringify(message)}::json)::text)`;
+    'to', array(select m.profile_id from memberships m where m.group_id = ${groupId}),
+    'message', ${messageJson})::text)`;
 }
 
 async function send(db: Database, notice: Notice): Promise<void> {

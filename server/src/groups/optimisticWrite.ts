@@ -1,14 +1,10 @@
 import { type Group, isRefusal, type Role } from "@social-clock/contract";
 import { sql } from "kysely";
-import pg from "pg";
 
 import { type Call, type Caller, callerQuery } from "../http/call.ts";
-import { buildCallerLock, getKeyHash } from "../http/transact.ts";
+import { getKeyHash } from "../http/transact.ts";
 import { GroupEdit, type IdPrefixes, type Prefetched } from "./groupEdit.ts";
 import { groupColumns } from "./openGroup.ts";
-import { saveEdit } from "./saveEdits.ts";
-
-const uniqueViolationCode = "23505";
 
 interface GroupSnapshot {
   caller: Caller;
@@ -17,7 +13,7 @@ interface GroupSnapshot {
 }
 
 /** Reads the caller, the group and the prefetched records in one statement, without locks. */
-async function readGroup(
+export async function readGroup(
   call: Call,
   groupId: string,
   prefixes: IdPrefixes,
@@ -56,26 +52,6 @@ async function readGroup(
 }
 
 /**
- * Saves `edit` and its idempotency key in one statement, unless the token or the group has changed.
- * Every change of a group's settings, members or records raises its revision. The statement takes
- * its locks in the same order as `transact`: the profile, then the group.
- */
-function saveIfUnchanged(
-  call: Call,
-  edit: GroupEdit,
-  output: object,
-): Promise<boolean> {
-  const keyHash = getKeyHash(call);
-  return saveEdit(edit, {
-    condition: sql`exists (${buildCallerLock(call)}) and revision = ${edit.baseRevision}`,
-    extraStatement: sql`
-      insert into idempotency_keys (profile_id, key_hash, route, group_id, reply, created_at)
-      select ${edit.member.id}, ${keyHash}, ${call.route}, id, ${JSON.stringify(output)}, ${call.now}
-      from saved_group where ${keyHash !== null}`,
-  });
-}
-
-/**
  * Returns the output of `apply` if its changes were saved. Every other outcome stores nothing and
  * returns undefined, for `transact` to decide: a concurrent write, a used key, a refusal or no change.
  */
@@ -87,15 +63,20 @@ export async function tryOptimisticWrite<Output extends object>(
 ): Promise<Output | undefined> {
   const edit = await readGroup(call, groupId, prefixes);
   if (!edit) return undefined;
-  try {
-    const output = await apply(edit);
-    return edit.changed && (await saveIfUnchanged(call, edit, output))
-      ? output
-      : undefined;
-  } catch (error) {
+  const reply = await apply(edit).catch((error: unknown) => {
     if (isRefusal(error) && error.status < 500) return undefined;
-    if (error instanceof pg.DatabaseError && error.code === uniqueViolationCode)
-      return undefined;
     throw error;
-  }
+  });
+  if (!reply || !edit.changed) return undefined;
+
+  const { context, tokenHash, route } = call;
+  const keyHash = getKeyHash(call);
+  const isSaved = await context.saveInBatch({
+    edit,
+    tokenHash,
+    keyHash,
+    route,
+    reply,
+  });
+  return isSaved ? reply : undefined;
 }

@@ -1,64 +1,89 @@
 import type { PushMessage } from "@social-clock/contract";
 import { type RawBuilder, sql } from "kysely";
 
-import { tellMembers } from "../feed/notices.ts";
+import type { Database } from "../database/tables.ts";
+import { buildMemberNotification } from "../feed/notices.ts";
 import type { GroupEdit, Write } from "./groupEdit.ts";
 
-const emptySql = sql``;
-
-function buildNotification({ push, group, revision }: GroupEdit) {
-  if (!push) return emptySql;
-  const message: PushMessage =
-    push === "changed"
-      ? { type: "changed", groupId: group.id, revision }
-      : { type: "answered", groupId: group.id, revision, response: push };
-  return tellMembers(group.id, message);
+function getPushMessage({
+  push,
+  group,
+  revision,
+}: GroupEdit): PushMessage | null {
+  if (!push) return null;
+  return push === "changed"
+    ? { type: "changed", groupId: group.id, revision }
+    : { type: "answered", groupId: group.id, revision, response: push };
 }
 
-interface SaveOptions {
-  /** A condition on the group's row. If it is false, nothing is saved or sent. */
-  condition?: RawBuilder<unknown>;
-  /** Runs in the same statement. It may select from `saved_group`, which is empty if `condition` is false. */
-  extraStatement?: RawBuilder<unknown>;
+/** Returns the fields of `editColumns`. */
+export function serializeEdit(edit: GroupEdit) {
+  const { group } = edit;
+  return {
+    id: group.id,
+    name: group.name,
+    owner_id: group.ownerId,
+    edit_policy: group.editPolicy,
+    invite_code: group.inviteCode,
+    revision: edit.revision,
+    oldest_cursor: edit.voidsCursors ? edit.revision : null,
+    changes: [...edit.changes.values()],
+    message: getPushMessage(edit),
+  };
 }
 
-/** Raises the revision, stores the rows and notifies the members in one statement. Returns whether it did. */
-export async function saveEdit(
-  edit: GroupEdit,
-  { condition = sql`true`, extraStatement }: SaveOptions = {},
-): Promise<boolean> {
-  const { group, revision, groupChanged, voidsCursors } = edit;
-  const changes = [...edit.changes.values()];
-  const settings = groupChanged
-    ? sql`, name = ${group.name}, owner_id = ${group.ownerId},
-        edit_policy = ${group.editPolicy}, invite_code = ${group.inviteCode}`
-    : emptySql;
-  const { rows } = await sql`
-    with saved_group as (
-      update groups set revision = ${revision} ${settings}
-        ${voidsCursors ? sql`, oldest_cursor = ${revision}` : emptySql}
-      where id = ${group.id} and ${condition}
-      returning id
+export const editColumns = sql`
+  id uuid, name text, owner_id uuid, edit_policy text, invite_code text,
+  revision int, oldest_cursor int, changes json, message json`;
+
+/**
+ * Updates the groups, stores their records and notifies their members in one statement.
+ *
+ * @param editQuery Selects `editColumns`, with at most one row per group.
+ * @param extraStatement Runs in the same statement, and may select the rows of `editQuery` from `edit`.
+ * @returns The ids of the saved groups.
+ */
+export async function executeSave(
+  db: Database,
+  editQuery: RawBuilder<unknown>,
+  extraStatement: RawBuilder<unknown> = sql`select`,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with edit as (${editQuery}), saved_groups as (
+      update groups g set name = edit.name, owner_id = edit.owner_id, edit_policy = edit.edit_policy,
+        invite_code = edit.invite_code, revision = edit.revision,
+        oldest_cursor = coalesce(edit.oldest_cursor, g.oldest_cursor)
+      -- PostgreSQL assumes 100 edits, and without the array would scan a table of few groups.
+      from edit where g.id = edit.id and g.id = any (array(select id from edit))
     ), saved_records as (
       insert into records (group_id, collection, id, revision, data, ends_at)
-      select * from saved_group, json_to_recordset(${JSON.stringify(changes)}::json)
+      select edit.id, change.* from edit, json_to_recordset(edit.changes)
         as change (collection text, id text, revision int, data json, ends_at bigint)
       on conflict (group_id, collection, id) do update
       set revision = excluded.revision, data = excluded.data, ends_at = excluded.ends_at
-    ) ${extraStatement ? sql`, extra as (${extraStatement})` : emptySql}
-    select ${buildNotification(edit)} from saved_group`.execute(edit.write.db);
-  return rows.length > 0;
+    ), extra as (${extraStatement})
+    select id, case when message is not null
+      then ${buildMemberNotification(sql`edit.id`, sql`edit.message`)} end
+    from edit`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
-/** Saves the groups that a write has changed so far. `extraStatement` shares the first round trip. */
+/** Saves the locked groups that a write has changed so far. `extraStatement` shares the round trip. */
 export async function saveEdits(
   { db, edits }: Write,
   extraStatement?: RawBuilder<unknown>,
 ): Promise<void> {
-  const [first, ...others] = edits
+  const changedEdits = edits
     .splice(0)
     .filter((edit) => edit.changed && !edit.deleted);
-  if (first) await saveEdit(first, { extraStatement });
-  else await extraStatement?.execute(db);
-  for (const edit of others) await saveEdit(edit);
+  if (changedEdits.length === 0) {
+    await extraStatement?.execute(db);
+    return;
+  }
+  const editsJson = JSON.stringify(changedEdits.map(serializeEdit));
+  await executeSave(
+    db,
+    sql`select * from json_to_recordset(${editsJson}) as (${editColumns})`,
+    extraStatement,
+  );
 }
