@@ -1,15 +1,13 @@
-import { selectFormat } from "../../../../src/core/time/format";
 import { describeException } from "../../../../src/features/alarms/services/exceptions";
 import { selectMembers } from "../../../../src/features/alarms/services/members";
 import { getMemberTimes } from "../../../../src/features/alarms/services/memberTimes";
+import { getWording } from "../../../../src/features/alarms/services/noticeAlerts";
 import {
+  describeSchedule,
   getAlarmStatus,
   getStatusMessages,
 } from "../../../../src/features/alarms/services/status";
-import {
-  describeAlarm,
-  describeNames,
-} from "../../../../src/features/alarms/services/wording";
+import { describeNames } from "../../../../src/features/alarms/services/wording";
 import { isConfirmed } from "../../../../src/features/roster/services/entry";
 import { formatRosterSummary } from "../../../../src/features/roster/services/formatRoster";
 import { selectRoster } from "../../../../src/features/roster/services/roster";
@@ -17,22 +15,14 @@ import { runInApp, runWithAlarm } from "./actions";
 
 const joinTexts = (texts) => texts.filter(Boolean).join(" · ");
 
-function getWording({ store, i18n: { t }, time }) {
-  const state = store.get();
-  const { zone, firstWeekday } = state.live;
-  const format = selectFormat(state, t);
-  return { t, format, zone, firstWeekday, now: time.wall() };
-}
-
 /** The time, schedule, status messages and exceptions on an alarm's card. */
 export function readAlarmCard(phone, alarmId: string) {
   return runWithAlarm(phone, alarmId, (core, alarm) => {
     const wording = getWording(core);
     const status = getAlarmStatus(core.store.get(), alarmId, wording.now);
-    const { day, time, repeat, nextRing, origin } = describeAlarm(
+    const { day, time, repeat, nextRing, origin } = describeSchedule(
       wording,
-      alarm,
-      status.next,
+      status,
     );
     return joinTexts([
       [day, wording.format.time(time)].join(" ").trim(),

@@ -14,7 +14,13 @@ import type { Slot } from "../../../models/Ledger";
 import type { State } from "../../../models/State";
 import { type AlarmException, getActiveExceptions } from "./exceptions";
 import { selectMissingPermissions } from "./permissions";
-import { describeInstant, describeWait, type Wording } from "./wording";
+import {
+  type AlarmDescription,
+  describeAlarm,
+  describeInstant,
+  describeWait,
+  type Wording,
+} from "./wording";
 
 /** The state of one alarm on this device. */
 export interface AlarmStatus {
@@ -74,6 +80,17 @@ export function getAlarmStatus(
     isPermissionMissing:
       Boolean(next ?? snooze) && selectMissingPermissions(state).length > 0,
   };
+}
+
+/** The schedule that an alarm's card shows. */
+export function describeSchedule(
+  wording: Wording,
+  { alarm, next, isHeld, inactiveReason }: AlarmStatus,
+): AlarmDescription {
+  // `next` is a ring of the previous schedule while the alarm is held, and is null if it is for other members.
+  return isHeld || inactiveReason === "notForMe"
+    ? describeAlarm(wording, alarm)
+    : describeAlarm(wording, alarm, next);
 }
 
 function getSharedAlarmMessage(
