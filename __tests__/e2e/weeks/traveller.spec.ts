@@ -62,4 +62,17 @@ test("week: traveller", async ({ stage }) => {
       /Thu 22:00.*Sun–Thu.*Fri 09:00 Berlin.*Skips Wed, Jan 13/,
     );
   });
+
+  await test.step("the ring history explains the times of earlier zones", async () => {
+    await phone.getByTestId("alarms-will-it-ring").click();
+    const rows = phone.getByTestId("recent-ring");
+    await expect(rows.first()).toHaveText(
+      /Today 07:00 · Wake up.*You stopped it$/,
+    );
+    await expect(rows.last()).toContainText(
+      /Mon, Jan 11, 15:30 · Wake up.*Set for 07:00 in another time zone/,
+    );
+    await rows.last().scrollIntoViewIfNeeded();
+    await phone.look("week-traveller-history");
+  });
 });

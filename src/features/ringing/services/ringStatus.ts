@@ -5,8 +5,8 @@ import { snoozesLeft } from "../../../core/ringing/occurrence";
 import type { RecentRing } from "../../../core/ringing/selectors";
 import { phaseText } from "../../../core/ringing/texts";
 import { minuteMs } from "../../../core/time/dates";
-import type { Format } from "../../../core/time/format";
-import { localTime } from "../../../core/time/zones";
+import { type Format, timeOfDay } from "../../../core/time/format";
+import { instantOf, localTime } from "../../../core/time/zones";
 import type { Occurrence } from "../../../models/Ledger";
 import { formatMemberName } from "./answers";
 
@@ -34,12 +34,25 @@ export function formatRingStatus(
     : `${scheduledFor}\n${t("ringing.lastRing")}`;
 }
 
+/** Null unless the ring's `slot` was scheduled at a UTC offset other than that of `zone`. */
+function formatOtherZoneTime(
+  { t, format, zone }: Locale,
+  { slot, dueAt }: Occurrence,
+): string | null {
+  if (!slot) return null;
+  const time = timeOfDay(slot.wallTime);
+  if (instantOf(slot.date, time, zone) === dueAt) return null;
+  return t("ringing.check.history.otherZone", { time: format.time(time) });
+}
+
 /** "You stopped it · Snoozed 2 times". `answeredBy` is the member that `ring.by` names. */
 export function formatRingOutcome(
-  { t, format }: Locale,
-  { outcome, snoozes, lateMs }: RecentRing,
+  locale: Locale,
+  ring: RecentRing,
   answeredBy: Member | null,
 ): string {
+  const { t, format } = locale;
+  const { outcome, snoozes, lateMs } = ring;
   const lateMinutes = Math.floor(lateMs / minuteMs);
   return [
     t(`rings.outcomes.${outcome}`, { name: formatMemberName(t, answeredBy) }),
@@ -48,6 +61,7 @@ export function formatRingOutcome(
         duration: format.duration(lateMinutes * 60),
       }),
     snoozes > 0 && t("ringing.snoozeCount", { count: snoozes }),
+    formatOtherZoneTime(locale, ring),
   ]
     .filter(Boolean)
     .join(" · ");
