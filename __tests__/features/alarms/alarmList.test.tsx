@@ -50,6 +50,23 @@ test("a snoozed alarm is sorted by the end of its snooze", async () => {
   expect(screen.getByText("Next alarm in 10 minutes")).toBeVisible();
 });
 
+test("switching off an alarm that was snoozed three times leaves nothing scheduled", async () => {
+  const { phone, settle, pressControls } = await renderPersonalAlarms([
+    { hour: 10, repeatDays: everyDay },
+  ]);
+  const ringTimes = ["10:00", "10:10", "10:20"];
+  for (const ringTime of ringTimes) {
+    await settle(() => until(phone, ringTime));
+    await settle(() => phone.press("snooze"));
+  }
+
+  await pressControls("alarm-switch");
+
+  expect(phone.armed()).toEqual([]);
+  await relaunchApp(phone, () => until(phone, "Wed 10:30"));
+  expect(rang(phone)).toEqual(ringTimes);
+});
+
 test("switching on a 7:00 PM alarm at 22:00 names the period and says 21 hours", async () => {
   const { phone, settle, pressElement } = await renderPersonalAlarms(
     [{ hour: 19, enabled: false }],

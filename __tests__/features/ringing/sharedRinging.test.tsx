@@ -2,7 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { LockScreenApp } from "../../../src/app/LockScreenApp";
 import { act, addPersonal, titles, until } from "../../core/ringing/scene";
-import { editAlarm, noticesOn } from "../../core/sync/scene";
+import {
+  deleteAlarm,
+  editAlarm,
+  noticesOn,
+  setOffline,
+} from "../../core/sync/scene";
 import { renderPhone } from "./renderPhone";
 import { createSharedAlarm } from "./support";
 
@@ -40,6 +45,18 @@ test.each([
     expect(family.ben.sounding()).toEqual([]);
   },
 );
+
+test("an offline phone can dismiss an alarm that an editor deleted during the ring", async () => {
+  const family = await createSharedAlarm();
+  await setOffline(family.ben);
+  const app = await renderRing(family);
+  await app.settle(() => deleteAlarm(family.anna, family.alarmId));
+  expect(family.ben.sounding()).toHaveLength(1);
+
+  await app.press("ring-dismiss");
+
+  expect(family.ben.sounding()).toEqual([]);
+});
 
 describe("an individual alarm", () => {
   test.each([
