@@ -16,7 +16,7 @@ import {
   reportIn,
 } from "./support/inputs.ts";
 import { listenAs, syncedReplicaOf } from "./support/phone.ts";
-import { withServer } from "./support/server.ts";
+import { lockRow, withServer } from "./support/server.ts";
 
 const server = withServer();
 
@@ -147,6 +147,43 @@ test("sync renews a report once it is an hour old, and tells nobody", async () =
 
   const { revision } = await mia.call("putAlarm", alarmIn(groupId));
   assert.equal((await line.next("changed")).revision, revision);
+});
+
+test("a report renewal that waits behind another write takes the next revision", async (t) => {
+  const [mia, ben] = await times(2, () => signUp(server.url));
+  const { groupId } = await groupOf(mia, ben);
+  await ben.call("putReport", reportIn(groupId));
+  server.time += hour;
+
+  const lock = await lockRow(t, server, "groups", groupId);
+  const write = mia.call("putAlarm", alarmIn(groupId));
+  await lock.waitForBlocked(1);
+  const snapshot = ben.snapshot(groupId);
+  await lock.waitForBlocked(2);
+  await lock.release();
+
+  const { revision, rows } = await snapshot;
+  assert.deepEqual(
+    [revision, rows.reports[0].seenAt],
+    [(await write).revision + 1, server.time],
+  );
+});
+
+test("a report renewal that waits behind the member's removal does not bring the report back", async (t) => {
+  const [mia, ben] = await times(2, () => signUp(server.url));
+  const { groupId } = await groupOf(mia, ben);
+  await ben.call("putReport", reportIn(groupId));
+  server.time += hour;
+
+  const lock = await lockRow(t, server, "groups", groupId);
+  const removal = mia.call("removeMember", { groupId, profileId: ben.id });
+  await lock.waitForBlocked(1);
+  const sync = ben.call("sync");
+  await lock.waitForBlocked(2);
+  await lock.release();
+
+  await Promise.all([removal, sync]);
+  assert.equal((await mia.snapshot(groupId)).rows.reports, undefined);
 });
 
 test("history is pruned after 90 days, and a phone that was away for longer still syncs right", async () => {

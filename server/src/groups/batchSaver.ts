@@ -52,7 +52,7 @@ function saveUnchanged(db: Database, saves: PendingSave[]): Promise<string[]> {
   }));
   return executeSave(
     db,
-    sql`select * from json_to_recordset(${JSON.stringify(rows)}) as save (${editColumns},
+    sql`select * from json_to_recordset(${JSON.stringify(rows)}::json) as save (${editColumns},
         base_revision int, profile_id uuid, token_hex text, key_hex text, route text, reply json,
         created_at bigint)
       where exists (

@@ -11,10 +11,15 @@ export function getKeyHash({ idempotencyKey }: Call): Buffer | null {
   return idempotencyKey ? digest(idempotencyKey) : null;
 }
 
+/** Selects the caller, and locks their profile against other writes and their token against replacement. */
+export function buildCallerLock(call: Call) {
+  return sql`${callerQuery(call)} for no key update of p for key share of d`;
+}
+
 /** Checks the token, locks the profile and claims the key, in one round trip. */
 async function begin(db: Database, call: Call, keyHash: Buffer | null) {
   const { rows } = await sql<Caller & { claimed: boolean }>`
-    with caller as (${callerQuery(call)} for no key update of p for key share of d),
+    with caller as (${buildCallerLock(call)}),
     claim as (
       insert into idempotency_keys (profile_id, key_hash, route, created_at)
       select "profileId", ${keyHash}::bytea, ${call.route}::text, ${call.now}::bigint

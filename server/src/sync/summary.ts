@@ -8,6 +8,7 @@ import { epochSql } from "./epoch.ts";
 export interface SyncSummary {
   epoch: string;
   profileId: string;
+  deviceId: string;
   displayName: string;
   supporter: boolean;
   renewAt: number;
@@ -24,6 +25,7 @@ const summarySql = `
     select json_build_object(
       'epoch', (select ${epochSql}),
       'profileId', p.id,
+      'deviceId', d.id,
       'displayName', p.display_name,
       'supporter', (select count(*) > 0 from purchases where profile_id = p.id),
       'renewAt', d.renew_at,

@@ -1,6 +1,8 @@
+import { reportId } from "@social-clock/contract";
+
 import { type Call, unauthorized } from "../http/call.ts";
 import type { Handlers } from "../http/handler.ts";
-import { renewReports } from "../reports/reports.ts";
+import { renewReports } from "../reports/renewReports.ts";
 import { readChanges } from "./changes.ts";
 import type { SyncSummary } from "./summary.ts";
 
@@ -16,13 +18,15 @@ export const syncHandlers = {
   },
 
   async sync({ cursor }, call) {
-    let summary = await readSummary(call);
-    if (summary.renewAt <= call.now) {
-      await renewReports(call);
-      summary = await readSummary(call);
-    }
-    const { epoch, profileId, displayName, supporter } = summary;
+    const summary = await readSummary(call);
+    const { epoch, profileId, deviceId, displayName, supporter } = summary;
     const revisions = summary.revisions ?? {};
+    if (summary.renewAt <= call.now) {
+      Object.assign(
+        revisions,
+        await renewReports(call, reportId(profileId, deviceId)),
+      );
+    }
     const cursorRevisions = cursor?.epoch === epoch ? cursor.revisions : {};
     const groupIds = Object.keys(revisions);
     const staleRevisions = new Map(
