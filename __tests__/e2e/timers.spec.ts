@@ -96,13 +96,13 @@ test("pause, extend and cancel of a group countdown reach the other member", asy
   await owner.device((phone) => phone.setAirplane(true));
   await owner.getByTestId("countdown-resume").click();
   await expect(owner.getByTestId("countdown-status")).toContainText(
-    "Not shared yet",
+    "Not yet shared",
   );
   await owner.look("timers-offline");
   await owner.getByTestId("countdown-extend").click();
   await owner.device((phone) => phone.setAirplane(false));
   await expect(owner.getByTestId("countdown-status")).not.toContainText(
-    "Not shared yet",
+    "Not yet shared",
   );
   await expect(member.getByTestId("countdown-status")).toHaveText(
     await owner.getByTestId("countdown-status").innerText(),

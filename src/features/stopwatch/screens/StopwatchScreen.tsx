@@ -42,7 +42,7 @@ export function StopwatchScreen() {
 
   return (
     <Screen
-      title={t("common.tabs.Stopwatch")}
+      title={t("stopwatch.title")}
       scroll={false}
       testID="stopwatch"
       actions={

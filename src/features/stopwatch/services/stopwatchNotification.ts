@@ -26,7 +26,7 @@ function buildNotification(
     id: notificationId,
     target: notificationId,
     category: "running",
-    title: t("common.tabs.Stopwatch"),
+    title: t("stopwatch.title"),
     link: tabLink("Stopwatch"),
   } as const;
 
