@@ -1,10 +1,11 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import {
   ActivityIndicator,
-  Icon,
-  Text,
-  TouchableRipple,
-} from "react-native-paper";
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { night, sunrise } from "../theme/colors";
 import { spacing, touchSize } from "../theme/spacing";
@@ -68,7 +69,7 @@ export function Button({
     >
       <View style={styles.content}>
         {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={color} />
+          <ActivityIndicator aria-hidden color={color} />
         ) : (
           icon && <Icon source={icon} size={20} color={color} />
         )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { FlatList, type FlatListProps, StyleSheet, View } from "react-native";
 
 import { radius, spacing } from "../theme/spacing";
@@ -16,25 +16,33 @@ export interface ListSection {
   rows: (ReactElement | false)[];
 }
 
-interface Line {
-  section: ListSection;
+interface Line extends Pick<ListSection, "title" | "note" | "apart"> {
+  sectionKey: string;
   row: ReactElement;
   first: boolean;
   last: boolean;
 }
 
-function linesOf(section: ListSection): Line[] {
-  return section.rows
+function buildLines({ key, rows, ...section }: ListSection): Line[] {
+  return rows
     .filter((row) => row !== false)
     .map((row, index, { length }) => ({
-      section,
+      ...section,
+      sectionKey: key,
       row,
       first: index === 0,
       last: index === length - 1,
     }));
 }
 
-function ListLine({ section: { title, note, apart }, row, first, last }: Line) {
+const ListLine = memo(function SectionLine({
+  title,
+  note,
+  apart,
+  row,
+  first,
+  last,
+}: Line) {
   const card = [
     styles.slice,
     { backgroundColor: useColors().surface },
@@ -48,10 +56,10 @@ function ListLine({ section: { title, note, apart }, row, first, last }: Line) {
       {last && note ? <QuietText style={styles.note}>{note}</QuietText> : null}
     </View>
   );
-}
+});
 
-const keyOf = ({ section, row }: Line) => `${section.key}/${row.key}`;
-const drawLine = ({ item }: { item: Line }) => <ListLine {...item} />;
+const getLineKey = ({ sectionKey, row }: Line) => `${sectionKey}/${row.key}`;
+const renderLine = ({ item }: { item: Line }) => <ListLine {...item} />;
 
 interface SectionedListProps extends Omit<
   FlatListProps<Line>,
@@ -70,12 +78,12 @@ export function SectionedList({
     <FlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={16}
-      maxToRenderPerBatch={5}
-      windowSize={7}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       {...list}
-      data={sections.flatMap((section) => (section ? linesOf(section) : []))}
-      keyExtractor={keyOf}
-      renderItem={drawLine}
+      data={sections.flatMap((section) => (section ? buildLines(section) : []))}
+      keyExtractor={getLineKey}
+      renderItem={renderLine}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
   );

@@ -23,6 +23,9 @@ const renderAlarm: ListRenderItem<string> = ({ item }) => (
   </View>
 );
 
+// FlatList renders a header component again with each batch of rows, but skips an unchanged element.
+const listHeader = <AlarmListHeader />;
+
 export function AlarmsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,9 +57,9 @@ export function AlarmsScreen() {
         keyExtractor={getKey}
         renderItem={renderAlarm}
         initialNumToRender={7}
-        maxToRenderPerBatch={4}
+        maxToRenderPerBatch={2}
         windowSize={5}
-        ListHeaderComponent={AlarmListHeader}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={
           hasStorageError ? null : (
             <EmptyState

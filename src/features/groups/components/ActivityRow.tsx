@@ -1,9 +1,9 @@
 import type { ActivityEvent } from "@social-clock/contract";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { Row } from "../../../components/Row";
+import { useCore } from "../../../hooks/useCore";
 import { useSelector } from "../../../hooks/useSelector";
 import { actorOf, describeEvent } from "../services/sentences";
 
@@ -13,7 +13,7 @@ interface ActivityRowProps {
 }
 
 export const ActivityRow = memo(({ event, when }: ActivityRowProps) => {
-  const { t } = useTranslation();
+  const { t } = useCore().i18n;
   const actor = useSelector((state) => actorOf(state, event));
   const sentence = useSelector((state) => describeEvent(t, state, event));
   return (

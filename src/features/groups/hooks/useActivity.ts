@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeFailure } from "../../../core/failure";
@@ -29,10 +29,19 @@ export function useActivity(groupId: string) {
     try {
       const before = getOldestRevision(feed.events);
       const page = await sync.call("listActivity", { groupId, before });
-      setFeed((current) => appendOlderPage(current, before, page));
+      startTransition(() =>
+        setFeed((current) => appendOlderPage(current, before, page)),
+      );
     } catch (error) {
       setFailure(describeFailure(t, error));
     }
+  }
+
+  // Pages load during scrolling, so their updates are transitions, which React renders in slices.
+  function loadOlderPage() {
+    startTransition(() => {
+      if (feed.hasMore) run(fetchOlderPage);
+    });
   }
 
   return {
@@ -40,6 +49,6 @@ export function useActivity(groupId: string) {
     hasMore: feed.hasMore,
     busy,
     failure,
-    loadOlderPage: () => feed.hasMore && run(fetchOlderPage),
+    loadOlderPage,
   };
 }

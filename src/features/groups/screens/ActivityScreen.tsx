@@ -1,4 +1,5 @@
-import { limits } from "@social-clock/contract";
+import { type ActivityEvent, limits } from "@social-clock/contract";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -6,10 +7,9 @@ import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { FailureText } from "../../../components/FailureText";
 import { QuietText } from "../../../components/QuietText";
-import {
-  type ListSection,
-  SectionedList,
-} from "../../../components/SectionedList";
+import { SectionedList } from "../../../components/SectionedList";
+import { memoise } from "../../../core/storage/selector";
+import type { Format } from "../../../core/time/format";
 import { localTime } from "../../../core/time/zones";
 import type { ScreenProps } from "../../../models/routes";
 import { spacing } from "../../../theme/spacing";
@@ -20,6 +20,27 @@ import { GroupScreen } from "../components/GroupScreen";
 import { useActivity } from "../hooks/useActivity";
 import { useRefresh } from "../hooks/useRefresh";
 
+// An unchanged element lets the list skip its mounted rows when a page is appended.
+const renderRow = memoise((event: ActivityEvent, when: string) => (
+  <ActivityRow key={event.id} event={event} when={when} />
+));
+
+function buildRowsByDate(
+  events: ActivityEvent[],
+  zone: string,
+  format: Format,
+) {
+  const rowsByDate = new Map<string, ReactElement[]>();
+  // An answer given offline arrives late, and belongs at the time of its tap.
+  for (const event of [...events].sort((a, b) => b.at - a.at)) {
+    const time = localTime(event.at, zone);
+    const rows = rowsByDate.get(time.date) ?? [];
+    rows.push(renderRow(event, format.time(time)));
+    rowsByDate.set(time.date, rows);
+  }
+  return rowsByDate;
+}
+
 function Feed({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const wording = useWording();
@@ -27,24 +48,16 @@ function Feed({ groupId }: { groupId: string }) {
   const { events, hasMore, busy, failure, loadOlderPage } =
     useActivity(groupId);
 
-  // An answer given offline arrives late, and belongs at the time of its tap.
-  const days = new Map<string, ListSection>();
-  for (const event of [...events].sort((a, b) => b.at - a.at)) {
-    const { date, ...time } = localTime(event.at, wording.zone);
-    const day = days.get(date) ?? {
-      key: date,
-      title: describeDate(wording, date),
-      rows: [],
-    };
-    day.rows.push(
-      <ActivityRow
-        key={event.id}
-        event={event}
-        when={wording.format.time(time)}
-      />,
-    );
-    days.set(date, day);
-  }
+  const { zone, format } = wording;
+  const rowsByDate = useMemo(
+    () => buildRowsByDate(events, zone, format),
+    [events, zone, format],
+  );
+  const sections = [...rowsByDate].map(([date, rows]) => ({
+    key: date,
+    title: describeDate(wording, date),
+    rows,
+  }));
 
   const footer = (
     <View style={styles.footer}>
@@ -66,7 +79,7 @@ function Feed({ groupId }: { groupId: string }) {
     <SectionedList
       {...refresh}
       tabIndex={0}
-      sections={[...days.values()]}
+      sections={sections}
       onEndReached={failure ? undefined : loadOlderPage}
       ListEmptyComponent={
         <EmptyState

@@ -1,7 +1,12 @@
 import type { ActivityEvent } from "@social-clock/contract";
 import type { TFunction } from "i18next";
 
-import { createFormat, timeOfDay, uses24h } from "../../../core/time/format";
+import { memoise } from "../../../core/storage/selector";
+import {
+  type Format,
+  selectFormat,
+  timeOfDay,
+} from "../../../core/time/format";
 import { offsetAt } from "../../../core/time/zones";
 import type { State } from "../../../models/State";
 import { zoneLabel } from "../../worldClock/services/zoneLabel";
@@ -47,34 +52,50 @@ export function actorOf(
   };
 }
 
+// Memoised, because each mounted feed row selects its sentence again after every state change.
+const buildSentence = memoise(
+  (
+    event: ActivityEvent,
+    t: TFunction,
+    format: Format,
+    actorName: string | undefined,
+    deviceZone: string,
+  ): string => {
+    const { type, detail, at } = event;
+    const formatTime = (wallTime?: string) =>
+      wallTime && format.time(timeOfDay(wallTime));
+    const date = detail.pausedUntil ?? detail.skippedDate;
+    const name = actorName ?? t("groups.events.formerMember");
+    const defaultLabelKey = type.startsWith("countdown")
+      ? "groups.events.aCountdown"
+      : "groups.events.anAlarm";
+    const sentence = t(`groups.events.${getSentenceKey(event)}`, {
+      name: formatInlineText(name),
+      label: formatInlineText(detail.label || t(defaultLabelKey)),
+      time: formatTime(detail.time),
+      formerTime: formatTime(detail.formerTime),
+      date: date && format.date(date),
+      duration: detail.durationSec && format.duration(detail.durationSec),
+    });
+
+    const zone = detail.zone ?? deviceZone;
+    return offsetAt(at, zone) === offsetAt(at, deviceZone)
+      ? sentence
+      : t("groups.events.inZone", { sentence, zone: zoneLabel(zone) });
+  },
+);
+
 /** "Mia moved School from 06:30 to 06:00" */
 export function describeEvent(
   t: TFunction,
   state: State,
   event: ActivityEvent,
 ): string {
-  const { type, detail, at } = event;
-  const format = createFormat(t, uses24h(state));
-  const formatTime = (wallTime?: string) =>
-    wallTime && format.time(timeOfDay(wallTime));
-  const date = detail.pausedUntil ?? detail.skippedDate;
-  const name =
-    actorOf(state, event)?.displayName ?? t("groups.events.formerMember");
-  const defaultLabelKey = type.startsWith("countdown")
-    ? "groups.events.aCountdown"
-    : "groups.events.anAlarm";
-  const sentence = t(`groups.events.${getSentenceKey(event)}`, {
-    name: formatInlineText(name),
-    label: formatInlineText(detail.label || t(defaultLabelKey)),
-    time: formatTime(detail.time),
-    formerTime: formatTime(detail.formerTime),
-    date: date && format.date(date),
-    duration: detail.durationSec && format.duration(detail.durationSec),
-  });
-
-  const deviceZone = state.live.zone;
-  const zone = detail.zone ?? deviceZone;
-  return offsetAt(at, zone) === offsetAt(at, deviceZone)
-    ? sentence
-    : t("groups.events.inZone", { sentence, zone: zoneLabel(zone) });
+  return buildSentence(
+    event,
+    t,
+    selectFormat(state, t),
+    actorOf(state, event)?.displayName,
+    state.live.zone,
+  );
 }

@@ -33,7 +33,8 @@ export function LapList({ laps }: { laps: Lap[] }) {
       // Known heights allow a jump to any offset. Enlarged text can wrap, so those rows are measured.
       getItemLayout={fontScale <= 1 ? getLapLayout : undefined}
       initialNumToRender={12}
-      windowSize={9}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       tabIndex={0}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
