@@ -17,6 +17,7 @@ import {
   convertToDraft,
   createDraft,
   Draft,
+  type DraftOptions,
   hasEditConflict,
 } from "../services/draft";
 import { getAlarmStatus } from "../services/status";
@@ -25,8 +26,8 @@ import { useWording } from "./useWording";
 
 /** The props of a component that edits some fields of the form. */
 export interface DraftFieldProps {
-  draft: Draft;
-  onChange(changes: Partial<Draft>): void;
+  draft: DraftOptions;
+  onChange(changes: Partial<DraftOptions>): void;
   disabled: boolean;
 }
 
@@ -67,6 +68,16 @@ export function useAlarmForm({
   );
   const isEdited = !equal(draft, form.formState.defaultValues);
   const releaseLeaveGuard = useLeaveGuard(isEdited && !isMissing);
+
+  const { setValue, clearErrors } = form;
+  const updateDraft = useCallback(
+    (changes: Partial<DraftOptions>) => {
+      for (const [name, value] of Object.entries(changes))
+        setValue(name as keyof Draft, value);
+      clearErrors("root");
+    },
+    [setValue, clearErrors],
+  );
 
   const reloadAlarm = useCallback(() => {
     if (!alarm) return;
@@ -125,11 +136,7 @@ export function useAlarmForm({
     isDeleted: isMissing && !isBusy,
     hasConflict: hasConflict && isEdited && !isBusy,
     submitForm: saving.submit,
-    updateDraft(changes: Partial<Draft>) {
-      for (const [name, value] of Object.entries(changes))
-        form.setValue(name as keyof Draft, value);
-      form.clearErrors("root");
-    },
+    updateDraft,
     reloadAlarm,
     deleteAlarm: () =>
       deletion.run(async () => {

@@ -1,4 +1,6 @@
 import { limits } from "@social-clock/contract";
+import isEqual from "fast-deep-equal";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
@@ -16,14 +18,39 @@ import { MoreOptions } from "../components/editor/MoreOptions";
 import { SoundSection } from "../components/editor/SoundSection";
 import { TimeCard } from "../components/editor/TimeCard";
 import { WeekdaySelector } from "../components/editor/WeekdaySelector";
-import { useAlarmForm } from "../hooks/useAlarmForm";
+import { type DraftFieldProps, useAlarmForm } from "../hooks/useAlarmForm";
+import type { Draft, DraftOptions } from "../services/draft";
+import type { AlarmStatus } from "../services/status";
+
+function omitLabel({ label: _label, ...options }: Draft): DraftOptions {
+  return options;
+}
+
+interface OptionSectionsProps extends DraftFieldProps {
+  status: AlarmStatus | null;
+}
+
+/** Compared by value, so that neither a key in the label nor a step of saving renders these sections. */
+const OptionSections = memo(function OptionSectionList({
+  status,
+  ...fieldProps
+}: OptionSectionsProps) {
+  return (
+    <>
+      <SoundSection {...fieldProps} />
+      <GroupSection {...fieldProps} />
+      <MoreOptions {...fieldProps} />
+      {status && <ExceptionSection status={status} />}
+    </>
+  );
+}, isEqual);
 
 function AlarmEditor({ route }: ScreenProps<"AlarmEdit">) {
   const { t } = useTranslation();
   const form = useAlarmForm(route.params);
   const { draft, preview, status, isReadOnly } = form;
   const fieldProps = {
-    draft,
+    draft: omitLabel(draft),
     onChange: form.updateDraft,
     disabled: isReadOnly,
   };
@@ -96,10 +123,7 @@ function AlarmEditor({ route }: ScreenProps<"AlarmEdit">) {
         aria-disabled={isReadOnly}
         testID="alarm-label"
       />
-      <SoundSection {...fieldProps} />
-      <GroupSection {...fieldProps} />
-      <MoreOptions {...fieldProps} />
-      {status && <ExceptionSection status={status} />}
+      <OptionSections {...fieldProps} status={status} />
       {draft.groupId && <MemberTimes alarm={preview} groupId={draft.groupId} />}
     </Screen>
   );

@@ -20,6 +20,7 @@ export const Draft = v.object({
   groupId: editable.groupId,
 });
 export type Draft = v.InferOutput<typeof Draft>;
+export type DraftOptions = Omit<Draft, "label">;
 
 export function createDraft(
   { settings }: Pick<State, "settings">,
@@ -44,7 +45,10 @@ export function convertToDraft(alarm: Alarm): Draft {
 }
 
 /** Sets `groupId`, and resets the fields that are valid only in the previous group. */
-export function moveDraftToGroup(draft: Draft, groupId: string | null): Draft {
+export function moveDraftToGroup<Fields extends DraftOptions>(
+  draft: Fields,
+  groupId: string | null,
+): Fields {
   if (groupId === draft.groupId) return draft;
   return {
     ...draft,

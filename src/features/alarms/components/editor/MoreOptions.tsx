@@ -6,12 +6,12 @@ import { Row, SwitchRow } from "../../../../components/Row";
 import { Section } from "../../../../components/Section";
 import { useColors } from "../../../../theme/theme";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
-import type { Draft } from "../../services/draft";
+import type { DraftOptions } from "../../services/draft";
 import { MembersRow } from "./MembersRow";
 import { PinnedZoneRows } from "./PinnedZoneRows";
 import { ScheduleRows } from "./ScheduleRows";
 
-function hasAdvancedOption(draft: Draft): boolean {
+function hasAdvancedOption(draft: DraftOptions): boolean {
   const isPinned = !draft.groupId && draft.zoneMode === "group";
   return Boolean(
     draft.date ||

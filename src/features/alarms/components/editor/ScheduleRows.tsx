@@ -6,7 +6,7 @@ import { firstDateAfter } from "../../../../core/time/ringTimes";
 import { localTime } from "../../../../core/time/zones";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
 import { useWording } from "../../hooks/useWording";
-import type { Draft } from "../../services/draft";
+import type { DraftOptions } from "../../services/draft";
 import { DateRow } from "./DateRow";
 
 const scheduleTypes = ["weekly", "date", "rotation"] as const;
@@ -18,7 +18,7 @@ const rotationSliders = [
   { name: "daysOff", icon: "sofa-outline" },
 ] as const;
 
-function getScheduleType({ date, rotation }: Draft): ScheduleType {
+function getScheduleType({ date, rotation }: DraftOptions): ScheduleType {
   if (date) return "date";
   return rotation ? "rotation" : "weekly";
 }
