@@ -26,6 +26,8 @@ export function syncWidgets(context: Context): void {
   context.on(publishIfChanged);
   // The zone, locale and the phone's time format change only before a core event.
   store.subscribe((state, previousState) => {
+    // The "launch" event follows the first read, and a ring may be waiting for the CPU.
+    if (previousState.live.storage === "loading") return;
     const hasChanged =
       state.ledger !== previousState.ledger ||
       state.worldClocks !== previousState.worldClocks ||

@@ -27,18 +27,17 @@ const channels = [
   { id: "activity", ...audible },
 ] as const;
 
-/** Gives a function that resolves once the channels exist, named in the phone's present language. */
+/** Returns a function that resolves once the channels exist, named in the phone's current language. */
 export function createChannels({ translator }: OsContext): () => Promise<void> {
-  let createdAs = "";
+  let createdRingingName = "";
   return async () => {
     const t = translator();
-    const named = channels.map((channel) => ({
-      ...channel,
-      name: t(`device.channels.${channel.id}`),
-    }));
-    const names = named.map(({ name }) => name).join();
-    if (names === createdAs) return;
-    await notifee.createChannels(named);
-    createdAs = names;
+    // This runs before every trigger and notification, so one name is enough to detect a new language.
+    const ringingName = t("device.channels.ringing");
+    if (ringingName === createdRingingName) return;
+    await notifee.createChannels(
+      channels.map((channel) => ({ ...channel, name: t(`device.channels.${channel.id}`) })),
+    );
+    createdRingingName = ringingName;
   };
 }
