@@ -61,6 +61,19 @@ describe.each(["ios", "olderIos"])("on %s", (model) => {
     expect(rang(phone)).toEqual(["06:20:03"]);
   });
 
+  it("a ring that repeats 12 hours later in another zone can be dismissed", async () => {
+    const { phone } = await withAlarm({}, { model, zone: "Asia/Bangkok" });
+    await until(phone, "Tue 01:00:10");
+    await act(phone, "press", "dismiss");
+    await act(phone, "setZone", "America/New_York");
+    await act(phone, "open");
+    await act(phone, "leave");
+    await until(phone, "Tue 13:00:05");
+    await act(phone, "press", "dismiss");
+    await until(phone, "Tue 14:00");
+    expect(rang(phone)).toEqual(["Tue 01:00", "Tue 13:00"]);
+  });
+
   it("a timer rings with the app closed", async () => {
     const { phone } = await withAlarm({}, { model });
     await startTimer(phone, 60);

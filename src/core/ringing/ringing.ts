@@ -6,7 +6,7 @@ import { answering, leaving, releasing, testRinging } from "./actions";
 import { skipForMe } from "./choices";
 import { createEngine } from "./engine";
 import { haveResponsesChanged, haveScheduleInputsChanged } from "./inputs";
-import { actionsFor } from "./occurrence";
+import { actionsFor, isActive } from "./occurrence";
 
 export interface Ringing {
   /** Takes effect at once. It does nothing for a ring that is already answered. */
@@ -70,12 +70,14 @@ export function createRinging(context: Context): Ringing {
       if (alarm) await save(skipForMe(context, alarm, date));
       return;
     }
-    const find = () => store.get().ledger.occurrences[target];
-    if (!find()) {
+    const findOccurrence = () => store.get().ledger.occurrences[target];
+    // An ended occurrence with this id may be an earlier ring, from before a zone or clock change.
+    const known = findOccurrence();
+    if (!known || !isActive(known)) {
       if (entry?.kind === "ring") engine.noteShown(entry);
       await engine.step();
     }
-    const ring = find();
+    const ring = findOccurrence();
     const offered = ring && actionsFor(ring).find((id) => id === action);
     if (offered) answer(target, offered);
   }

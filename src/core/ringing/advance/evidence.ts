@@ -23,7 +23,7 @@ function takeRecord(turn: Turn, record: Moment["records"][number]) {
   const at = toSteady(turn.state, Math.min(record.at, turn.now));
   const known = held(turn, described.id);
   let ring =
-    known && at - known.at < repeatGuardMs
+    known && at - (known.soundedAt ?? known.at) < repeatGuardMs
       ? known
       : { ...described, orphan: turn.isUnread(described.sourceId) };
 
