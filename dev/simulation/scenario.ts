@@ -126,9 +126,15 @@ const overlappingStepsArbitrary = fc
     { ...second, phoneIndex: first.phoneIndex, start: { delayMs } },
   ]);
 
+/** Causes late and missed rings, which independent steps seldom do. */
+const rebootAtRingArbitrary = createStepArbitrary("reboot", {
+  start: { nextRingOffsetMs: -30_000 },
+});
+
 const stepGroupArbitrary = fc.oneof(
-  { weight: 3, arbitrary: anyStepArbitrary.map((step) => [step]) },
-  { weight: 2, arbitrary: overlappingStepsArbitrary },
+  { weight: 18, arbitrary: anyStepArbitrary.map((step) => [step]) },
+  { weight: 12, arbitrary: overlappingStepsArbitrary },
+  { weight: 1, arbitrary: rebootAtRingArbitrary.map((step) => [step]) },
 );
 
 const createSetupStep = (name: StepName, phoneIndex: number) =>

@@ -70,12 +70,13 @@ function continuesEpisode(
   // The app cannot know when iOS delivered a past entry.
   if (isDue && episode.causes.length === 0 && isStaleDelivery(frames, first))
     return false;
-  if (sound.from - first.from < repeatGuardMs) return true;
-  // Setting the clock back delays a snooze until the app runs again.
-  return (
-    !isDue &&
-    hasUnobservedClockChange(getInterval(frames, first.from, sound.from))
+  // Until the app runs again, a clock change moves both a snooze and a repeat that was armed 12 hours ahead.
+  const isAfterClockChange = hasUnobservedClockChange(
+    getInterval(frames, first.from, sound.from),
   );
+  if (sound.from - first.from >= repeatGuardMs)
+    return !isDue && isAfterClockChange;
+  return !(isDue && isAfterClockChange && sound.by !== "app");
 }
 
 export function listEpisodes(phone: PhoneTrace, frames: Frame[]): Episode[] {

@@ -55,6 +55,7 @@ export function applyQuietHoursDecision(
       confirmedTiming: timing,
       heldSetAt: null,
       keptSlot: null,
+      isOver: false,
     },
   };
 }

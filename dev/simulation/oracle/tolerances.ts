@@ -10,6 +10,7 @@ export const ringTimeoutMs = 3 * minuteMs;
 /** A date and wall time that has sounded may ring again after this much true time. */
 export const repeatGuardMs = 12 * 60 * minuteMs;
 export const maxSnoozeCount = 10;
+export const maxSnoozeMs = 30 * minuteMs;
 /** The OS holds this many occurrences of each alarm. */
 export const scheduledOccurrenceCount = 7;
 /** A "together" answer stops the other online phones within this time. */

@@ -40,12 +40,20 @@ function hasAlreadySounded(
     .listSchedules(sourceId)
     .some(({ alarm }) => alarm?.timing?.date);
   const trueDueAt = occurrence.dueAt - interval.lastFrame.device.clockOffsetMs;
+  // `checkClocks` verifies that the steady clock goes back only when the app cannot prevent it.
+  const getSteadyJumpMs = (since: number) =>
+    Math.min(
+      0,
+      interval.lastFrame.view.steadyOffsetMs -
+        getInterval(frames, since).lastFrame.view.steadyOffsetMs,
+    );
   return phone.sounds.some(
     (sound) =>
       sound.sourceId === sourceId &&
       sound.key === occurrence.key &&
       sound.from < expectedAt - onTimeToleranceMs &&
-      (isOneOff || trueDueAt - sound.from < repeatGuardMs),
+      (isOneOff ||
+        trueDueAt - sound.from + getSteadyJumpMs(sound.from) < repeatGuardMs),
   );
 }
 

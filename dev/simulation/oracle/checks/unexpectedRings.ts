@@ -9,8 +9,12 @@ import {
   getInterval,
   hasUnobservedClockChange,
 } from "../frame";
+import { findArmedOccurrence } from "../schedule";
 import {
+  lateLimitMs,
+  lateRingDelayMs,
   maxSnoozeCount,
+  maxSnoozeMs,
   minuteMs,
   onTimeToleranceMs,
   ringTimeoutMs,
@@ -72,6 +76,32 @@ function findRepeatError(
     : null;
 }
 
+/**
+ * Without AlarmKit, the app cannot tell whether iOS has sounded a notification. It assumes so, and
+ * therefore rings the automatic snooze of an alarm that a fault kept silent.
+ */
+function isSnoozeOfAssumedRing(
+  { frames, phone }: CheckContext,
+  { sourceId, key, by, from }: Sound,
+): boolean {
+  if (phone.isAndroid || by === "system") return false;
+  const interval = getInterval(
+    frames,
+    from - maxSnoozeMs - ringTimeoutMs,
+    from,
+  );
+  const now = from + interval.lastFrame.device.clockOffsetMs;
+  return interval.listSchedules(sourceId).some((schedule) => {
+    const occurrence = findArmedOccurrence(schedule, key);
+    if (!occurrence || !schedule.alarm) return false;
+    const snoozeDueAt =
+      occurrence.dueAt + ringTimeoutMs + schedule.alarm.snoozeMin * minuteMs;
+    return (
+      now >= snoozeDueAt && now < snoozeDueAt + lateLimitMs + lateRingDelayMs
+    );
+  });
+}
+
 /** A sound must be the first ring of a due occurrence, its continuation, or a snooze that is due. */
 export function checkUnexpectedRings(
   context: CheckContext,
@@ -87,7 +117,7 @@ export function checkUnexpectedRings(
     }
     context.count("checked: sound has a cause");
     if (sound === episode.sounds[0]) {
-      if (episode.causes.length === 0)
+      if (episode.causes.length === 0 && !isSnoozeOfAssumedRing(context, sound))
         context.fail("unexpected ring", sound.from, `${target} is not due`);
     } else {
       const error = findRepeatError(context, episode, sound);
