@@ -56,6 +56,24 @@ test("check 2: a 07:00 weekday alarm is listed with Mon–Fri", async ({
   await expect(getAlarmRow(phone).getByRole("switch")).toBeChecked();
 });
 
+test("a swipe that is taken back neither deletes nor opens the alarm", async ({
+  stage,
+}) => {
+  const phone = await stage.openPhone();
+  await addAlarm(phone, { label: "Gym" });
+
+  const { x, y, width, height } = await getAlarmRow(phone).boundingBox();
+  await phone.mouse.move(x + width - 100, y + height / 2);
+  await phone.mouse.down();
+  await phone.mouse.move(x + width - 250, y + height / 2, { steps: 10 });
+  await phone.mouse.move(x + width - 130, y + height / 2, { steps: 10 });
+  await phone.mouse.up();
+
+  // The switch takes a tap only if the row has closed and no editor covers it.
+  await getAlarmRow(phone, "Gym").getByRole("switch").click();
+  await expect(getAlarmRow(phone, "Gym").getByRole("switch")).not.toBeChecked();
+});
+
 test("a swipe deletes an alarm, and Undo restores it", async ({ stage }) => {
   const phone = await stage.openPhone();
   await addAlarm(phone, { label: "Gym" });

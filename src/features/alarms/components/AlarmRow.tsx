@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
 
-import { SwipeToDelete } from "../../../components/SwipeToDelete";
+import {
+  SwipePressable,
+  SwipeToDelete,
+} from "../../../components/SwipeToDelete";
 import { Switch } from "../../../components/Switch";
 import { titleOf } from "../../../core/ringing/texts";
 import { useCore } from "../../../hooks/useCore";
@@ -15,8 +17,11 @@ import { RosterLine } from "../../roster/components/RosterLine";
 import { useAlarmToasts } from "../hooks/useAlarmToasts";
 import { useWording } from "../hooks/useWording";
 import { switchAlarm } from "../services/alarms";
-import { getAlarmStatus, getStatusMessages } from "../services/status";
-import { describeAlarm } from "../services/wording";
+import {
+  describeSchedule,
+  getAlarmStatus,
+  getStatusMessages,
+} from "../services/status";
 import { AlarmSummary } from "./AlarmSummary";
 import { ExceptionLines } from "./ExceptionLines";
 import { SnoozeLine } from "./SnoozeLine";
@@ -43,8 +48,7 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
   const { t, format } = wording;
   const { alarm, next, snooze, inactiveReason, isEditable, isHeld } = status;
   const groupName = inGroup ? null : status.groupName;
-  // While the alarm is held, `next` is a ring of its previous schedule.
-  const description = describeAlarm(wording, alarm, isHeld ? undefined : next);
+  const description = describeSchedule(wording, status);
   const messages = getStatusMessages(wording, status, description.time);
   const time = format.time(description.time);
   const label = titleOf({ kind: "alarm", label: alarm.label }, t);
@@ -55,6 +59,7 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
     alarm.label,
     description.repeat,
     groupName,
+    description.nextRing,
     description.origin,
     ...messages.map(({ text }) => text),
   ]
@@ -74,10 +79,9 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
         style={[styles.card, { backgroundColor: colors.surface }]}
         testID="alarm-row"
       >
-        <Pressable
+        <SwipePressable
           role="button"
-          // Gesture Handler's native button does not map `aria-label`.
-          accessibilityLabel={accessibleName}
+          aria-label={accessibleName}
           accessibilityActions={
             isEditable ? [{ name: "delete", label: t("common.delete") }] : []
           }
@@ -100,7 +104,7 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
           {messages.map((message) => (
             <StatusLine key={message.icon} {...message} />
           ))}
-        </Pressable>
+        </SwipePressable>
         <View style={styles.switch}>
           <Switch
             label={t(
