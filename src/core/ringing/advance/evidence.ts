@@ -31,6 +31,9 @@ function takeRecord(turn: Turn, record: Moment["records"][number]) {
   if (record.outcome === "missed" && ring.soundedAt === null) return;
   if (record.outcome === "stopped") {
     const onlyMe = turn.rungBy !== "app";
+    // AlarmKit records only the stop, but `repeatGuardMs` counts from the start of the ring.
+    if (ring.soundedAt === null)
+      ring = reduce(ring, { type: "sound", at: Math.min(at, ring.at) });
     ring = reduce(ring, { type: "answer", outcome: "dismissed", onlyMe, at });
   } else if (ring.soundedAt === null || ring.at <= at + slackMs) {
     const began = record.outcome === "sounded" ? at : Math.min(at, ring.at);
