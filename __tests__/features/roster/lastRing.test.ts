@@ -1,3 +1,4 @@
+import { setQuietHours } from "../../../src/features/groups/services/membership";
 import {
   act,
   choose,
@@ -90,6 +91,63 @@ test('another member\'s "together" answer does not show a member as up', async (
     status: "notHeard",
     reason: "answeredByOther",
   });
+});
+
+test('a snooze that a "together" answer ended carries that reason', async () => {
+  const family = await createSharedAlarm({ responseMode: "together" });
+  await until(family.ben, "07:01");
+  await act(family.ben, "press", "snooze");
+
+  await act(family.anna, "press", "up");
+
+  expect(getEntry(family)).toMatchObject({
+    status: "snoozed",
+    reason: "answeredByOther",
+  });
+});
+
+test("a member who switches the alarm off during a snooze is opted out", async () => {
+  const family = await createSharedAlarm();
+  await until(family.ben, "07:01");
+  await act(family.ben, "press", "snooze");
+
+  await choose(family.ben, family.alarmId, { ringsForMe: false });
+
+  expect(getEntry(family).status).toBe("optedOut");
+});
+
+test("a member whose quiet hours held the ring has the status held", async () => {
+  const family = await createSharedAlarm({ hour: 9 });
+  const quietHours = { start: "22:00", end: "08:00" };
+  await setQuietHours(family.ben.core, family.groupId, quietHours);
+  await editAlarm(family.anna, family.alarmId, { hour: 7 });
+
+  await until(family.anna, "07:01");
+
+  expect(getEntry(family).status).toBe("held");
+});
+
+test("a paused ring is not listed after the pause is undone", async () => {
+  const family = await createSharedAlarm({ pausedUntil: "2027-01-18" });
+  await until(family.anna, "07:10");
+
+  await editAlarm(family.anna, family.alarmId, { pausedUntil: null });
+
+  expect(getRoster(family).last).toEqual([]);
+});
+
+test("an answer to a one-off counts when other members ring on a later date", async () => {
+  // Set at 08:00 in Berlin, it rings on Monday in New York and on Tuesday in Berlin.
+  const family = await createSharedAlarm(
+    { repeatDays: [], setAt: instant("08:00") },
+    { zone: "America/New_York" },
+  );
+  dismissEverything(family.anna);
+  dismissEverything(family.ben);
+
+  await until(family.anna, "Tue 14:00");
+
+  expect(getEntry(family).status).toBe("stopped");
 });
 
 test("a member in a later zone is not due yet", async () => {

@@ -157,3 +157,17 @@ test("an alarm for chosen members lists only them", async () => {
 
   expect(getMemberNames(family, "next")).toEqual(["Ben"]);
 });
+
+test("a member who answered a one-off is not armed again after a zone change", async () => {
+  // Set at 08:00 in Berlin, it rings on Monday in New York and on Tuesday in Berlin.
+  family = await createSharedAlarm(
+    { repeatDays: [], setAt: instant("08:00") },
+    { zone: "America/New_York" },
+  );
+  dismissEverything(family.ben);
+  await until(family.ben, "14:00");
+
+  await act(family.ben, "setZone", "Europe/Berlin");
+
+  expect(getMemberNames(family, "next")).toEqual(["Anna"]);
+});

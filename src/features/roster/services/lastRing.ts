@@ -2,6 +2,7 @@ import {
   type Alarm,
   type AlarmResponse,
   alarmZone,
+  type ChoiceFields,
   choiceId,
   type GroupState,
   isAnswer,
@@ -9,16 +10,13 @@ import {
   type Member,
 } from "@social-clock/contract";
 
-import { lastRingIn, ringsIn } from "../../../core/ringing/schedule";
+import { lastRingIn, ringsIn, timingOf } from "../../../core/ringing/schedule";
 import { dayMs, daysBetween } from "../../../core/time/dates";
 import { timeOfDay } from "../../../core/time/format";
 import { instantOf } from "../../../core/time/zones";
-import {
-  createIndex,
-  getOptOutReason,
-  type RosterEntry,
-  sortByStatus,
-} from "./entry";
+import { getOptOutReason, type RosterEntry, sortByStatus } from "./entry";
+import { getMemberReadiness } from "./readiness";
+import { getAlarmResponses, isUndatedRing } from "./responses";
 
 interface LastRing {
   /** The latest instant at which the alarm was due for any member. */
@@ -33,11 +31,7 @@ const statusByAction = {
   missed: "missed",
 } as const;
 
-const indexResponsesByAlarm = createIndex(
-  (response: AlarmResponse) => response.alarmId,
-);
-
-/** The schedule only covers rings since `alarm.setAt`, so `responses` supply the earlier ones. */
+/** Before `alarm.updatedAt`, the time, skips or pause may have differed, so `responses` supply those rings. */
 function findLatestSlot(
   alarm: Alarm,
   members: Member[],
@@ -45,13 +39,29 @@ function findLatestSlot(
   now: number,
 ) {
   const zones = [...new Set(members.map(({ zone }) => zone))];
-  const scheduledSlots = zones.flatMap(
-    (zone) => lastRingIn(alarm, zone, now) ?? [],
-  );
+  const scheduledSlots = zones
+    .flatMap((zone) => lastRingIn(alarm, zone, now) ?? [])
+    .filter(({ dueAt }) => dueAt > alarm.updatedAt);
   const [latest] = [...scheduledSlots, ...responses].sort(
     (a, b) => daysBetween(a.date, b.date) || b.dueAt - a.dueAt,
   );
   return latest;
+}
+
+/** A snooze also ends, with no further response, at `groupAnswer` or when the member switches the alarm off. */
+function buildResponseEntry(
+  member: Member,
+  { action, at, dueAt }: AlarmResponse,
+  choice: ChoiceFields | undefined,
+  groupAnswer: AlarmResponse | undefined,
+): RosterEntry {
+  const entry = { member, status: statusByAction[action], at };
+  if (action !== "snoozed") return entry;
+  if (groupAnswer && dueAt <= groupAnswer.dueAt)
+    return { ...entry, reason: "answeredByOther" };
+  if (choice?.ringsForMe === false)
+    return { member, status: "optedOut", reason: "switchedOff" };
+  return entry;
 }
 
 /**
@@ -64,46 +74,53 @@ export function getLastRing(
   group: GroupState,
   now: number,
 ): LastRing | null {
-  const alarmResponses = indexResponsesByAlarm(group.responses)[alarm.id] ?? [];
+  const alarmResponses = getAlarmResponses(group, alarm);
   const slot = findLatestSlot(alarm, members, alarmResponses, now);
   if (!slot || now - slot.dueAt >= limits.snapshotDays * dayMs) return null;
 
   // A device that had not received a new time responds with the old `wallTime`.
   const responses = alarmResponses
-    .filter(({ date }) => date === slot.date)
+    .filter(
+      (response) =>
+        response.date === slot.date || isUndatedRing(alarm, response),
+    )
     .filter(
       ({ wallTime, dueAt }) =>
         wallTime === slot.wallTime || dueAt >= alarm.setAt,
     )
     .sort((a, b) => b.dueAt - a.dueAt);
   const groupAnswer =
-    alarm.responseMode === "together" &&
-    responses.find((response) => isAnswer(response) && !response.onlyMe);
+    alarm.responseMode === "together"
+      ? responses.find((response) => isAnswer(response) && !response.onlyMe)
+      : undefined;
 
   const entries = members.flatMap((member): RosterEntry | [] => {
+    const choice = group.choices[choiceId(alarm.id, member.id)];
     const response = responses.find(({ profileId }) => profileId === member.id);
     if (response)
-      return {
-        member,
-        status: statusByAction[response.action],
-        at: response.at,
-      };
-    const reason = getOptOutReason(
-      group.choices[choiceId(alarm.id, member.id)],
-      slot.date,
-    );
+      return buildResponseEntry(member, response, choice, groupAnswer);
+
+    const memberDate = isUndatedRing(alarm, slot)
+      ? timingOf(alarm, member.zone).date
+      : null;
+    const date = memberDate ?? slot.date;
+    const reason = getOptOutReason(choice, date);
     if (reason) return { member, status: "optedOut", reason };
     const [nextRing] = ringsIn(alarm, member.zone, now, 1);
-    if (nextRing && nextRing.date <= slot.date)
+    if (nextRing && nextRing.date <= date)
       return { member, status: "notDue", at: nextRing.dueAt };
 
     const dueAt = instantOf(
-      slot.date,
+      date,
       timeOfDay(slot.wallTime),
       alarmZone(alarm, member.zone),
     );
     const wasSetAfterDue = dueAt <= alarm.setAt && slot.dueAt > alarm.setAt;
     if (wasSetAfterDue || dueAt < member.joinedAt || dueAt > now) return [];
+    const wasHeld =
+      dueAt > alarm.setAt &&
+      getMemberReadiness(alarm, member, group, now).status === "held";
+    if (wasHeld) return { member, status: "held", reason: "held" };
     return groupAnswer && dueAt <= groupAnswer.dueAt
       ? { member, status: "notHeard", reason: "answeredByOther" }
       : { member, status: "notHeard" };

@@ -15,6 +15,7 @@ import {
   type RosterEntry,
   sortByStatus,
 } from "./entry";
+import { getAlarmResponses, isUndatedRing } from "./responses";
 
 /** State of this device that may be newer than the server's. */
 interface LocalDevice {
@@ -44,13 +45,15 @@ function getDeviceReadiness(
   return { status: "armed" };
 }
 
-/** A member is armed if any of their devices is. Otherwise the newest of `reports` decides. */
-function getMemberReadiness(
+/** A member is armed if any of their devices is. Otherwise their newest report decides. */
+export function getMemberReadiness(
   alarm: Alarm,
-  reports: Report[],
-  hasQueuedEdit: boolean,
+  member: Member,
+  group: GroupState,
   now: number,
+  hasQueuedEdit = false,
 ): Readiness {
+  const reports = indexReportsByProfile(group.reports)[member.id] ?? [];
   const devices = [...reports]
     .sort((a, b) => b.seenAt - a.seenAt)
     .map((report): Readiness => {
@@ -70,15 +73,19 @@ function getMemberReadiness(
 export function getReadinessEntries(
   alarm: Alarm,
   members: Member[],
-  { choices, reports }: GroupState,
+  group: GroupState,
   local: LocalDevice,
   now: number,
 ): RosterEntry[] {
+  // After a zone change, `ringsIn` can date a one-off later than the member's device has rung it.
+  const finishedMemberIds = getAlarmResponses(group, alarm)
+    .filter((response) => isUndatedRing(alarm, response))
+    .map(({ profileId }) => profileId);
   const entries = members.flatMap((member): RosterEntry | [] => {
     const [nextRing] = ringsIn(alarm, member.zone, now, 1);
-    if (!nextRing) return [];
+    if (!nextRing || finishedMemberIds.includes(member.id)) return [];
     const reason = getOptOutReason(
-      choices[choiceId(alarm.id, member.id)],
+      group.choices[choiceId(alarm.id, member.id)],
       nextRing.date,
     );
     if (reason) return { member, status: "optedOut", reason };
@@ -88,10 +95,9 @@ export function getReadinessEntries(
         ...getDeviceReadiness(alarm, local.report, true),
         at: now,
       };
-    const memberReports = indexReportsByProfile(reports)[member.id] ?? [];
     return {
       member,
-      ...getMemberReadiness(alarm, memberReports, local.hasQueuedEdit, now),
+      ...getMemberReadiness(alarm, member, group, now, local.hasQueuedEdit),
     };
   });
   return sortByStatus(entries);
