@@ -8,7 +8,7 @@ import equal from "fast-deep-equal";
 
 import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
-import { chooseForMe } from "../../../core/ringing/choices";
+import { choiceOf, chooseForMe } from "../../../core/ringing/choices";
 import type { Recipe } from "../../../core/storage/store";
 import {
   enqueue,
@@ -25,6 +25,7 @@ import {
   isExpired,
   isRescheduled,
 } from "./draft";
+import { getRetainedExceptions } from "./retainedExceptions";
 
 /** Exceeds `undoMs`, so that an Undo pressed as the snackbar closes still finds the deletion queued. */
 const deletionDelayMs = undoMs + 1000;
@@ -115,6 +116,13 @@ export async function saveAlarm(
         isSameGroup ? previous : undefined,
       ),
     );
+  if (groupId && previous && hasNewSchedule) {
+    const savedAlarm = { ...previous, ...fields, id };
+    const choice = choiceOf(state, savedAlarm);
+    const exceptions = getRetainedExceptions(state, draft, previous, now);
+    if (!equal(choice, { ...choice, ...exceptions }))
+      recipes.push(chooseForMe(core, savedAlarm, exceptions));
+  }
   if (isLeavingGroup) {
     recipes.push(removeAlarm(core, previous));
     // The personal copy from an unconfirmed move into that group would duplicate the new one.

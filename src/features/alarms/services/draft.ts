@@ -13,6 +13,10 @@ import { repeats } from "../../../core/time/ringTimes";
 import { builtinSounds, defaultSound } from "../../../models/Sound";
 import type { State } from "../../../models/State";
 import { selectMembers } from "./members";
+import {
+  getPendingSkipDates,
+  getRetainedExceptions,
+} from "./retainedExceptions";
 
 /** The values of the editor's form. Skips and pauses are saved separately. */
 export const Draft = v.object({
@@ -68,6 +72,14 @@ export function hasEditConflict(opened: Alarm, current: Alarm): boolean {
   );
 }
 
+/** The zones of the members for whom `alarm` rings, or the device's zone if there are none. */
+function getMemberZones(state: State, alarm: Draft): string[] {
+  const memberZones = selectMembers(state, alarm.groupId)
+    .filter(({ id }) => isFor(alarm, id))
+    .map(({ zone }) => zone);
+  return memberZones.length > 0 ? memberZones : [state.live.zone];
+}
+
 /** True for an enabled one-off alarm whose ring is before `now` for every member. */
 export function isExpired(
   state: State,
@@ -75,11 +87,9 @@ export function isExpired(
   now: number,
 ): boolean {
   if (!alarm.enabled || repeats(alarm)) return false;
-  const memberZones = selectMembers(state, alarm.groupId)
-    .filter(({ id }) => isFor(alarm, id))
-    .map(({ zone }) => zone);
-  const zones = memberZones.length > 0 ? memberZones : [state.live.zone];
-  return zones.every((zone) => ringsIn(alarm, zone, now, 1).length === 0);
+  return getMemberZones(state, alarm).every(
+    (zone) => ringsIn(alarm, zone, now, 1).length === 0,
+  );
 }
 
 // `groupId` is included because a new group's members date a one-off from `setAt`, in their own zones.
@@ -123,6 +133,15 @@ export function buildAlarmFields(
   const { setAt, skipDates, pausedUntil } = previous;
   if (!isRescheduled(state, draft, previous, now))
     return { ...fields, setAt, skipDates, pausedUntil };
-  // A previous skip or pause could suppress the only ring of a rescheduled one-off.
-  return repeats(draft) ? { ...fields, skipDates, pausedUntil } : fields;
+  if (!draft.groupId)
+    return { ...fields, ...getRetainedExceptions(state, draft, previous, now) };
+
+  // Skips and pauses for everyone are retained only by a repeating alarm that stays in its group.
+  if (!repeats(draft) || draft.groupId !== previous.groupId) return fields;
+  const memberZones = getMemberZones(state, previous);
+  return {
+    ...fields,
+    skipDates: getPendingSkipDates(previous, skipDates, memberZones, now),
+    pausedUntil,
+  };
 }

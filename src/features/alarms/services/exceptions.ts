@@ -1,9 +1,4 @@
-import {
-  type Alarm,
-  alarmZone,
-  type ChoiceFields,
-  limits,
-} from "@social-clock/contract";
+import { type Alarm, alarmZone, limits } from "@social-clock/contract";
 
 import type { Core } from "../../../core/core";
 import { ExplainedFailure } from "../../../core/failure";
@@ -15,6 +10,10 @@ import { instantOf, localTime } from "../../../core/time/zones";
 import type { Slot } from "../../../models/Ledger";
 import type { State } from "../../../models/State";
 import { putSharedAlarm } from "./alarms";
+import {
+  type ExceptionFields,
+  getPendingSkipDates,
+} from "./retainedExceptions";
 import type { Wording } from "./wording";
 
 export type ExceptionScope = "me" | "everyone";
@@ -27,8 +26,6 @@ export interface AlarmException {
   /** The date of the same ring in the device's zone. */
   deviceDate: string;
 }
-
-type ExceptionFields = Omit<ChoiceFields, "ringsForMe">;
 
 function getDeviceDate({ live }: State, alarm: Alarm, date: string): string {
   return localTime(
@@ -58,9 +55,8 @@ export function getActiveExceptions(
     const { skipDates, pausedUntil } = getExceptionFields(state, alarm, scope);
     if (pausedUntil && pausedUntil > localTime(now, zone).date)
       exceptions.push({ kind: "pause", scope, date: pausedUntil });
-    for (const date of skipDates)
-      if (instantOf(date, alarm, zone) > now)
-        exceptions.push({ kind: "skip", scope, date });
+    for (const date of getPendingSkipDates(alarm, skipDates, [zone], now))
+      exceptions.push({ kind: "skip", scope, date });
   }
   return exceptions.map((exception) => ({
     ...exception,

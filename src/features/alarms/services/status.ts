@@ -1,6 +1,7 @@
 import { type Alarm, wallTimeOf } from "@social-clock/contract";
 
 import { choiceOf } from "../../../core/ringing/choices";
+import { ringsIn } from "../../../core/ringing/schedule";
 import {
   nextRing,
   type WaitingSnooze,
@@ -53,6 +54,18 @@ function getInactiveReason(
   return isForMe(state, alarm) ? null : "notForMe";
 }
 
+/** False once the newest time has no ring after `now`, because nothing is left to accept. */
+function isAwaitingAcceptance(
+  state: State,
+  alarm: Alarm,
+  now: number,
+): boolean {
+  return (
+    standingOf(state, alarm).held &&
+    ringsIn(alarm, state.live.zone, now, 1).length > 0
+  );
+}
+
 export function getAlarmStatus(
   state: State,
   alarmId: string,
@@ -75,7 +88,10 @@ export function getAlarmStatus(
     inactiveReason,
     isEditable: mayEditIn(state, alarm.groupId),
     isSwitchedOn,
-    isHeld: isSwitchedOn && !inactiveReason && standingOf(state, alarm).held,
+    isHeld:
+      isSwitchedOn &&
+      !inactiveReason &&
+      isAwaitingAcceptance(state, alarm, now),
     isUnshared: unsharedIdsOf(state).has(alarmId),
     isPermissionMissing:
       Boolean(next ?? snooze) && selectMissingPermissions(state).length > 0,
