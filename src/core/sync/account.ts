@@ -56,6 +56,8 @@ export function createAccount(
         incoming.token = await fetchToken(send, incoming, displayName, zone);
     } catch (error) {
       if (isRefusedAs(error, "wrong_secret")) throw error;
+      // A deleted profile cannot be adopted, so the present one stays and only `recipe` runs.
+      if (isRefusedAs(error, "profile_deleted")) return store.save(recipe);
     }
 
     const become = becomeProfile({

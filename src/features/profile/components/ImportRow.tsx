@@ -31,7 +31,10 @@ export function ImportRow() {
     });
     if (!confirmed) return;
     await importProfile(core, file);
-    toast({ text: t("profile.import.done") });
+    const isAdopted = core.store.get().profile?.id === file.profileId;
+    toast({
+      text: t(isAdopted ? "profile.import.done" : "profile.import.dataOnly"),
+    });
   }
 
   function showFileError(error: unknown) {
