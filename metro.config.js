@@ -16,5 +16,7 @@ function resolveRequest(context, moduleName, platform) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache key omits babel.config.js.
+  cacheVersion: JSON.stringify(require("./babel.config")),
   resolver: { resolveRequest },
 });
