@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Group } from "@social-clock/contract";
 import { useTranslation } from "react-i18next";
 
+import { PullToRefresh } from "../../../components/PullToRefresh";
 import { Row } from "../../../components/Row";
 import { Section } from "../../../components/Section";
 import { SectionedList } from "../../../components/SectionedList";
@@ -15,7 +16,6 @@ import { CountdownCard } from "../../timers/components/CountdownCard";
 import { PresetRow } from "../../timers/components/PresetRow";
 import { useCountdownIds } from "../../timers/hooks/useCountdownIds";
 import { selectPresetIds } from "../../timers/services/presets";
-import { useRefresh } from "../hooks/useRefresh";
 import {
   membersOf,
   recentActivity,
@@ -30,7 +30,6 @@ export function GroupContents({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const wording = useWording();
-  const refresh = useRefresh();
   const countdownIds = useCountdownIds(groupId);
   const { mayEdit, members, alarmIds, presetIds, events, soundCount } =
     useSelector((state) => ({
@@ -61,7 +60,7 @@ export function GroupContents({ group }: { group: Group }) {
 
   return (
     <SectionedList
-      {...refresh}
+      refreshControl={<PullToRefresh />}
       testID="group-contents"
       sections={[
         {

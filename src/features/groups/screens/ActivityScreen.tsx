@@ -6,7 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { FailureText } from "../../../components/FailureText";
+import { PullToRefresh } from "../../../components/PullToRefresh";
 import { QuietText } from "../../../components/QuietText";
+import { RefreshButton } from "../../../components/RefreshButton";
 import { SectionedList } from "../../../components/SectionedList";
 import { memoise } from "../../../core/storage/selector";
 import type { Format } from "../../../core/time/format";
@@ -18,7 +20,6 @@ import { describeDate } from "../../alarms/services/wording";
 import { ActivityRow } from "../components/ActivityRow";
 import { GroupScreen } from "../components/GroupScreen";
 import { useActivity } from "../hooks/useActivity";
-import { useRefresh } from "../hooks/useRefresh";
 
 // An unchanged element lets the list skip its mounted rows when a page is appended.
 const renderRow = memoise((event: ActivityEvent, when: string) => (
@@ -44,7 +45,6 @@ function buildRowsByDate(
 function Feed({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const wording = useWording();
-  const refresh = useRefresh();
   const { events, hasMore, busy, failure, loadOlderPage } =
     useActivity(groupId);
 
@@ -77,7 +77,7 @@ function Feed({ groupId }: { groupId: string }) {
 
   return (
     <SectionedList
-      {...refresh}
+      refreshControl={<PullToRefresh />}
       tabIndex={0}
       sections={sections}
       onEndReached={failure ? undefined : loadOlderPage}
@@ -100,6 +100,7 @@ export function ActivityScreen({ route }: ScreenProps<"Activity">) {
     <GroupScreen
       groupId={route.params.groupId}
       title={t("groups.activity.title")}
+      actions={<RefreshButton />}
       testID="activity"
     >
       {({ id }) => <Feed groupId={id} />}

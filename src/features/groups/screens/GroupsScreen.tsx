@@ -5,18 +5,18 @@ import { StyleSheet } from "react-native";
 import { AddButton } from "../../../components/AddButton";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
+import { PullToRefresh } from "../../../components/PullToRefresh";
+import { RefreshButton } from "../../../components/RefreshButton";
 import { Screen } from "../../../components/Screen";
 import { SectionedList } from "../../../components/SectionedList";
 import { useSelector } from "../../../hooks/useSelector";
 import { floatingClearance } from "../../../theme/spacing";
 import { GroupCard } from "../components/GroupCard";
-import { useRefresh } from "../hooks/useRefresh";
 import { myGroups } from "../services/overview";
 
 export function GroupsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refresh = useRefresh();
   const groups = useSelector(myGroups);
   const create = {
     label: t("groups.create.title"),
@@ -34,6 +34,7 @@ export function GroupsScreen() {
     <Screen
       title={t("common.tabs.Groups")}
       scroll={groups.length === 0}
+      actions={groups.length > 0 && <RefreshButton />}
       testID="groups"
     >
       {groups.length === 0 ? (
@@ -48,7 +49,7 @@ export function GroupsScreen() {
       ) : (
         <>
           <SectionedList
-            {...refresh}
+            refreshControl={<PullToRefresh />}
             sections={[
               {
                 key: "groups",

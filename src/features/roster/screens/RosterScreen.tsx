@@ -1,12 +1,12 @@
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RefreshButton } from "../../../components/RefreshButton";
 import { Screen } from "../../../components/Screen";
 import { alarmsOf } from "../../../core/sync/view";
 import { useSelector } from "../../../hooks/useSelector";
 import type { ScreenProps } from "../../../models/routes";
 import { AlarmGone } from "../../alarms/components/AlarmGone";
-import { RefreshButton } from "../components/RefreshButton";
 import { RosterList } from "../components/RosterList";
 import { useRoster } from "../hooks/useRoster";
 
