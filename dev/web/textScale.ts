@@ -1,9 +1,22 @@
+import { Dimensions } from "react-native";
+
 import { fixedDigitSize } from "../../src/components/Digits";
-import { maximumTitleScale } from "../../src/components/Screen";
+import { limitedFontScale } from "../../src/theme/fonts";
 
 /** Icons, avatars and the tab bar's labels keep their size on a phone too. */
 const fixedText =
   "[aria-hidden=true] > *, [role=tablist] *, [style*=MaterialDesignIcons]";
+/** Text whose `maxFontSizeMultiplier` is `limitedFontScale`. */
+const limitedText = [
+  "[data-testid=screen-title]",
+  "[data-testid=dialog-title]",
+  "[data-testid=group-title]",
+  "[data-testid=ring-title]",
+  "[data-testid=answer-controls] *",
+  "[data-testid=offline-banner] *",
+  "[data-testid^=weekday-] *",
+  "[data-testid=text-input-outline] ~ * *",
+].join();
 const scaleRule = document.head.appendChild(document.createElement("style"));
 
 function markText() {
@@ -37,8 +50,16 @@ function markText() {
 
 const newText = new MutationObserver(markText);
 
-/** The system's text size, which react-native-web does not have. */
+// react-native-web always reports a `fontScale` of 1. This listener runs before the app's listeners.
+let fontScale = 1;
+Dimensions.addEventListener("change", (dimensions) => {
+  dimensions.window.fontScale = fontScale;
+});
+
+/** Simulates the system's text size, which react-native-web does not have. */
 export function setTextScale(scale: number) {
+  fontScale = scale;
+  window.visualViewport?.dispatchEvent(new Event("resize"));
   newText.disconnect();
   scaleRule.textContent = "";
   for (const text of document.querySelectorAll<HTMLElement>("[data-scaled]"))
@@ -49,7 +70,7 @@ export function setTextScale(scale: number) {
     font-size: calc(var(--size) * var(--scale)) !important;
     line-height: calc(var(--line) * var(--scale)) !important;
   }
-  [data-testid=screen-title] { --scale: ${Math.min(scale, maximumTitleScale)}; }`;
+  ${limitedText} { --scale: ${Math.min(scale, limitedFontScale)}; }`;
   markText();
   newText.observe(document.body, { childList: true, subtree: true });
 }

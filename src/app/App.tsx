@@ -1,5 +1,6 @@
 import { Portal } from "react-native-paper";
 
+import { DialogBackground } from "../components/DialogBackground";
 import type { Core } from "../core/core";
 import { RingingCover } from "../features/ringing/components/RingingCover";
 import { useSelector } from "../hooks/useSelector";
@@ -12,7 +13,9 @@ function Screens() {
   // Dialogs get a host of their own here, so that a ring covers them too.
   return (
     <Portal.Host>
-      <RootNavigator />
+      <DialogBackground>
+        <RootNavigator />
+      </DialogBackground>
       <ToastHost />
       <QuestionHost />
     </Portal.Host>

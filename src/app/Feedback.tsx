@@ -11,7 +11,7 @@ import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useCore } from "../hooks/useCore";
 import { useAttempt } from "../hooks/useFeedback";
 import { undoMs } from "../models/Outbox";
-import { column, touchSize } from "../theme/spacing";
+import { column, radius, spacing, touchSize } from "../theme/spacing";
 
 export function ToastHost() {
   const { t } = useTranslation();
@@ -53,6 +53,7 @@ export function ToastHost() {
           }
         }
         pointerEvents={undo ? "auto" : "none"}
+        style={styles.snackbar}
         wrapperStyle={styles.toast}
         testID="toast"
       >
@@ -94,5 +95,6 @@ export function QuestionHost() {
 const styles = StyleSheet.create({
   // Above the tab bar and the floating button.
   toast: { ...column, bottom: 156 },
+  snackbar: { marginHorizontal: spacing.base, borderRadius: radius.md },
   undo: { minHeight: touchSize },
 });

@@ -18,3 +18,5 @@ export interface Question {
 export const questionAtom = atom<
   (Question & { answer(yes: boolean): void }) | null
 >(null);
+
+export const openDialogCountAtom = atom(0);

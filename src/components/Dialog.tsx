@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { useSetAtom } from "jotai";
+import { type ReactNode, useEffect, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -8,6 +10,8 @@ import {
 } from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
 
+import { openDialogCountAtom } from "../atoms/feedbackAtoms";
+import { limitedFontScale } from "../theme/fonts";
 import { spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
 import { Button } from "./Button";
@@ -15,6 +19,8 @@ import { Button } from "./Button";
 interface DialogProps {
   title: string;
   onClose(): void;
+  /** Called for a tap on the backdrop or the system's back action. Defaults to `onClose`. */
+  onDismiss?(): void;
   /** "Cancel" unless given. */
   closeLabel?: string;
   /** After the button that closes it. */
@@ -29,6 +35,7 @@ interface DialogProps {
 export function Dialog({
   title,
   onClose,
+  onDismiss = onClose,
   closeLabel,
   actions,
   holds = "text",
@@ -37,8 +44,25 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const setOpenDialogCount = useSetAtom(openDialogCountAtom);
+
+  useEffect(() => {
+    setOpenDialogCount((count) => count + 1);
+    return () => setOpenDialogCount((count) => count - 1);
+  }, [setOpenDialogCount]);
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  // A layout effect runs before the Portal mounts `children`, so their `autoFocus` still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   const heading = (
-    <Text role="heading" variant="titleLarge" style={styles.title}>
+    <Text
+      role="heading"
+      variant="titleLarge"
+      maxFontSizeMultiplier={limitedFontScale}
+      style={styles.title}
+      testID="dialog-title"
+    >
       {title}
     </Text>
   );
@@ -49,7 +73,7 @@ export function Dialog({
         <View style={styles.fill}>
           <Modal
             visible
-            onDismiss={onClose}
+            onDismiss={onDismiss}
             overlayAccessibilityLabel={t("common.closeDialog")}
             contentContainerStyle={[
               styles.sheet,

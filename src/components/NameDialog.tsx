@@ -4,7 +4,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 
+import { useConfirmDiscard } from "../hooks/useConfirmDiscard";
 import { useSubmit } from "../hooks/useSubmit";
+import { useColors } from "../theme/theme";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { FailureText } from "./FailureText";
@@ -36,6 +38,7 @@ export function NameDialog({
   ...dialog
 }: NameDialogProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const form = useForm({
     defaultValues: { name },
     resolver: valibotResolver(v.object({ name: schema })),
@@ -43,10 +46,17 @@ export function NameDialog({
   const { busy, failure, submit } = useSubmit(form, (values) =>
     onSave(values.name).then(dialog.onClose),
   );
+  const { isDirty } = form.formState;
+  const confirmDiscard = useConfirmDiscard();
+
+  async function handleDismiss() {
+    if (!isDirty || (await confirmDiscard())) dialog.onClose();
+  }
 
   return (
     <Dialog
       {...dialog}
+      onDismiss={handleDismiss}
       actions={
         <Button
           label={saveLabel ?? t("common.save")}
@@ -63,6 +73,7 @@ export function NameDialog({
         label={label}
         limit={limit}
         returnKeyType="done"
+        style={{ backgroundColor: colors.surface }}
         onSubmitEditing={submit}
         testID={`${dialog.testID}-field`}
       />

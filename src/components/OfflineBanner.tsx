@@ -4,6 +4,7 @@ import { Icon, Text } from "react-native-paper";
 
 import { useSelector } from "../hooks/useSelector";
 import type { State } from "../models/State";
+import { limitedFontScale } from "../theme/fonts";
 import { spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
 
@@ -28,6 +29,7 @@ export function OfflineBanner() {
       />
       <Text
         variant="bodyMedium"
+        maxFontSizeMultiplier={limitedFontScale}
         style={[styles.text, { color: colors.onSecondaryContainer }]}
       >
         {t("common.offline")}

@@ -1,5 +1,5 @@
 import { isValidElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { spacing } from "../theme/spacing";
@@ -25,6 +25,15 @@ interface RowProps {
   testID?: string;
 }
 
+/** Below this ratio of window width to font scale, long words would break beside an icon. */
+const minScaledWidthForIcon = 200;
+
+function RowIcon({ name, color }: { name: string; color: string }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < minScaledWidthForIcon) return null;
+  return <Icon source={name} size={24} color={color} />;
+}
+
 export function Row({
   title,
   description,
@@ -45,11 +54,7 @@ export function Row({
   const content = (
     <View style={[styles.content, controls ? styles.beforeControls : null]}>
       {typeof icon === "string" ? (
-        <Icon
-          source={icon}
-          size={24}
-          color={dangerColor ?? colors.onSurfaceVariant}
-        />
+        <RowIcon name={icon} color={dangerColor ?? colors.onSurfaceVariant} />
       ) : (
         icon
       )}

@@ -11,13 +11,19 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { tabPaths } from "../models/routes";
+import { limitedFontScale } from "../theme/fonts";
 import { column, spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
 import { IconButton } from "./IconButton";
 import { OfflineBanner } from "./OfflineBanner";
 
-/** Limits the title's font scale, so that it fits beside the app bar's buttons. */
-export const maximumTitleScale = 1.5;
+/** A longer title uses a smaller font, so that a 40-character group name fits on two lines at 320 dp. */
+const maxShortTitleLength = 24;
+
+function getTitleVariant(title: string, isTab: boolean) {
+  if (isTab) return "headlineSmall";
+  return title.length > maxShortTitleLength ? "titleMedium" : "titleLarge";
+}
 
 interface ScreenProps {
   title: string;
@@ -69,9 +75,9 @@ export function Screen({
         )}
         <Text
           role="heading"
-          variant={isTab ? "headlineSmall" : "titleLarge"}
+          variant={getTitleVariant(title, isTab)}
           numberOfLines={2}
-          maxFontSizeMultiplier={maximumTitleScale}
+          maxFontSizeMultiplier={limitedFontScale}
           testID="screen-title"
           style={[styles.title, isTab && styles.tabTitle]}
         >
@@ -114,7 +120,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, minWidth: 0, marginHorizontal: spacing.xs },
+  title: {
+    flex: 1,
+    minWidth: 0,
+    marginHorizontal: spacing.xs,
+    marginVertical: spacing.sm,
+  },
   tabTitle: { marginLeft: spacing.base },
   body: { ...column, flex: 1 },
   content: {

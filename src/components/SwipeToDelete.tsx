@@ -23,6 +23,7 @@ const activationDistance = 10;
 const deleteDistance = 112;
 /** A release counts as having moved on at its velocity for this long. */
 const flingSeconds = 0.05;
+const slideTiming = { duration: 200 };
 
 const SwipingContext = createContext(false);
 
@@ -64,14 +65,18 @@ export function SwipeToDelete({
 
   async function handleRelease(shouldDelete: boolean) {
     if (shouldDelete) {
-      offsetX.set(withTiming(-Dimensions.get("window").width));
+      offsetX.set(withTiming(-Dimensions.get("window").width, slideTiming));
       await onDelete();
     }
     // The animation always runs, so that `isSwiping` outlasts the release.
     offsetX.set(
-      withTiming(0, { reduceMotion: ReduceMotion.Never }, (isFinished) => {
-        if (isFinished) scheduleOnRN(setIsSwiping, false);
-      }),
+      withTiming(
+        0,
+        { ...slideTiming, reduceMotion: ReduceMotion.Never },
+        (isFinished) => {
+          if (isFinished) scheduleOnRN(setIsSwiping, false);
+        },
+      ),
     );
   }
 

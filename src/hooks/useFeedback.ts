@@ -1,5 +1,6 @@
 import { useSetAtom } from "jotai";
 import { useCallback, useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 import {
   type Question,
@@ -22,7 +23,7 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
   );
 }
 
-/** Runs something that the user asked for, and tells them if it fails. */
+/** Returns a function that runs `action` and shows a toast if it throws. */
 export function useAttempt(): (action: () => unknown) => Promise<void> {
   const { i18n } = useCore();
   const toast = useToast();
@@ -31,6 +32,8 @@ export function useAttempt(): (action: () => unknown) => Promise<void> {
       try {
         await action();
       } catch (error) {
+        // An open keyboard would cover the toast.
+        Keyboard.dismiss();
         toast({ text: describeFailure(i18n.t, error) });
       }
     },

@@ -1,29 +1,20 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useConfirm } from "./useFeedback";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 
-/** Asks before an edited form is left. Call what it returns once the form is saved, before leaving. */
-export function useLeaveGuard(edited: boolean): () => void {
-  const { t } = useTranslation();
+/** While `isEdited`, asks before the screen is removed. Call the returned function after saving, to leave without the question. */
+export function useLeaveGuard(isEdited: boolean): () => void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const released = useRef(false);
+  const confirmDiscard = useConfirmDiscard();
+  const isReleased = useRef(false);
 
-  usePreventRemove(edited, async ({ data }) => {
-    const question = {
-      title: t("common.discard.title"),
-      body: t("common.discard.body"),
-      confirm: t("common.discard.confirm"),
-      cancel: t("common.discard.cancel"),
-      destructive: true,
-    };
-    if (released.current || (await confirm(question)))
+  usePreventRemove(isEdited, async ({ data }) => {
+    if (isReleased.current || (await confirmDiscard()))
       navigation.dispatch(data.action);
   });
 
   return () => {
-    released.current = true;
+    isReleased.current = true;
   };
 }

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { BottomNavigation } from "react-native-paper";
 
 import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
@@ -53,7 +54,10 @@ function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
       safeAreaInsets={insets}
       compact
       activeColor={colors.onPrimaryContainer}
-      activeIndicatorStyle={{ backgroundColor: colors.primaryContainer }}
+      activeIndicatorStyle={[
+        styles.indicator,
+        { backgroundColor: colors.primaryContainer },
+      ]}
     />
   );
 }
@@ -71,3 +75,8 @@ export function Tabs() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // Paper's width of 64 touches the screen's edge at 320 dp.
+  indicator: { width: 56 },
+});

@@ -8,6 +8,9 @@ export const fontFamily = {
   semiBold: "Outfit-SemiBold",
 } as const;
 
+/** The `maxFontSizeMultiplier` of large titles and of text that does not scroll. Paper uses the same for text fields. */
+export const limitedFontScale = 1.5;
+
 export const fonts = Object.fromEntries(
   Object.entries(DefaultTheme.fonts).map(([variant, font]) => [
     variant,

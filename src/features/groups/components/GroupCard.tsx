@@ -6,6 +6,7 @@ import { Text, TouchableRipple } from "react-native-paper";
 
 import { QuietText } from "../../../components/QuietText";
 import { useSelector } from "../../../hooks/useSelector";
+import { limitedFontScale } from "../../../theme/fonts";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { MemberStack } from "../../roster/components/MemberStack";
@@ -27,7 +28,13 @@ export function GroupCard({ group: { id, name } }: { group: Group }) {
     >
       <View style={styles.content}>
         <View style={styles.header}>
-          <Text variant="titleLarge">{name}</Text>
+          <Text
+            variant="titleLarge"
+            maxFontSizeMultiplier={limitedFontScale}
+            testID="group-title"
+          >
+            {name}
+          </Text>
           <View style={styles.members}>
             <MemberStack
               members={members}

@@ -26,7 +26,7 @@ export function GroupSummary({ group, members }: GroupSummaryProps) {
         <MemberStack
           members={members}
           maxCount={4}
-          size={36}
+          size={32}
           backgroundColor={colors.surface}
         />
         <QuietText>

@@ -18,6 +18,7 @@ import { useCore } from "../../../hooks/useCore";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSubmit } from "../../../hooks/useSubmit";
 import type { QuietHours } from "../../../models/QuietHours";
+import { limitedFontScale } from "../../../theme/fonts";
 import { spacing } from "../../../theme/spacing";
 import { useWording } from "../../alarms/hooks/useWording";
 import { describeAlarm } from "../../alarms/services/wording";
@@ -99,7 +100,13 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
         ListHeaderComponent={
           <View style={styles.header}>
             <View style={styles.name}>
-              <Text variant="titleLarge">{invitation.name}</Text>
+              <Text
+                variant="titleLarge"
+                maxFontSizeMultiplier={limitedFontScale}
+                testID="group-title"
+              >
+                {invitation.name}
+              </Text>
               <QuietText>
                 {t("groups.memberCount", { count: invitation.memberCount })}
               </QuietText>

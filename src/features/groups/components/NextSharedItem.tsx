@@ -50,9 +50,7 @@ export function NextSharedItem({ groupId }: { groupId: string }) {
       {countdown && (
         <Item
           icon={
-            countdown.state === "paused"
-              ? "timer-pause-outline"
-              : "timer-outline"
+            countdown.state === "paused" ? "timer-sand-paused" : "timer-sand"
           }
           label={countdown.label}
         >

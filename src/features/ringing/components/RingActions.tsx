@@ -6,6 +6,7 @@ import type { RingAction } from "../../../core/platform/scheduler";
 import { actionsFor } from "../../../core/ringing/occurrence";
 import { useFormat } from "../../../hooks/useFormat";
 import type { Occurrence } from "../../../models/Ledger";
+import { limitedFontScale } from "../../../theme/fonts";
 import { spacing } from "../../../theme/spacing";
 import { RingButton } from "./RingButton";
 
@@ -70,7 +71,11 @@ export function RingActions({ ring, disabled, onAnswer }: RingActionsProps) {
           variant={actions.includes("up") ? "outlined" : "primary"}
         />
         {noteKey && (
-          <QuietText style={styles.note} testID="ring-note">
+          <QuietText
+            maxFontSizeMultiplier={limitedFontScale}
+            style={styles.note}
+            testID="ring-note"
+          >
             {t(noteKey)}
           </QuietText>
         )}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { darkColors, night, sunrise } from "../../../theme/colors";
+import { limitedFontScale } from "../../../theme/fonts";
 import { spacing } from "../../../theme/spacing";
 
 const variants = {
@@ -53,11 +54,19 @@ export function RingButton({
     >
       <View style={styles.content}>
         <Icon source={icon} size={28} color={color} />
-        <Text variant="titleLarge" style={[styles.text, { color }]}>
+        <Text
+          variant="titleLarge"
+          maxFontSizeMultiplier={limitedFontScale}
+          style={[styles.text, { color }]}
+        >
           {label}
         </Text>
         {detail ? (
-          <Text variant="bodyMedium" style={[styles.text, { color }]}>
+          <Text
+            variant="bodyMedium"
+            maxFontSizeMultiplier={limitedFontScale}
+            style={[styles.text, { color }]}
+          >
             {detail}
           </Text>
         ) : null}

@@ -8,6 +8,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useSelector } from "../../../hooks/useSelector";
 import type { Occurrence } from "../../../models/Ledger";
 import { darkColors } from "../../../theme/colors";
+import { limitedFontScale } from "../../../theme/fonts";
 import { spacing } from "../../../theme/spacing";
 import { GroupBadge } from "../../alarms/components/GroupBadge";
 import { formatRingStatus } from "../services/ringStatus";
@@ -37,6 +38,7 @@ export function RingDetails({ ring }: { ring: Occurrence }) {
         variant={
           title.length > maxHeadlineLength ? "titleLarge" : "headlineMedium"
         }
+        maxFontSizeMultiplier={limitedFontScale}
         style={styles.text}
         testID="ring-title"
       >

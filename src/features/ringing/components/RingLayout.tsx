@@ -49,6 +49,7 @@ export function RingLayout({ actions, testID, children }: RingLayoutProps) {
         keyboardShouldPersistTaps="always"
         style={isLandscape ? styles.fill : styles.footer}
         contentContainerStyle={styles.actions}
+        testID="answer-controls"
       >
         {actions}
       </ScrollView>

@@ -73,6 +73,6 @@ export const RosterList = memo(({ alarm, roster }: RosterListProps) => {
 });
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, marginBottom: spacing.md },
+  header: { gap: spacing.base, marginBottom: spacing.base },
   alarm: { gap: spacing.xs, marginHorizontal: spacing.xs },
 });

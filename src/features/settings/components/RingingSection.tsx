@@ -69,7 +69,7 @@ export function RingingSection() {
       <LinkRow screen="Sounds" icon="music-note-outline" testID="open-sounds" />
       <LinkRow
         screen="WillItRing"
-        icon="alarm-check"
+        icon="bell-check-outline"
         testID="open-will-it-ring"
       />
     </Section>

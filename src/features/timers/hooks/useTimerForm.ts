@@ -9,6 +9,7 @@ import { useCore } from "../../../hooks/useCore";
 import { useTask, useToast } from "../../../hooks/useFeedback";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSelector } from "../../../hooks/useSelector";
+import { useSubmit } from "../../../hooks/useSubmit";
 import type { StackRoutes } from "../../../models/routes";
 import { defaultSound } from "../../../models/Sound";
 import { deletePreset, savePreset } from "../services/presets";
@@ -27,7 +28,7 @@ export function useTimerForm({
   const core = useCore();
   const navigation = useNavigation();
   const toast = useToast();
-  const { busy, run } = useTask();
+  const deletion = useTask();
   const [original] = useState(() =>
     presetId ? presetsOf(core.store.get())[presetId] : undefined,
   );
@@ -36,11 +37,7 @@ export function useTimerForm({
   );
   const vibrate = useSelector((state) => state.settings.defaultVibrate);
 
-  const { control, handleSubmit, formState, trigger } = useForm<
-    TimerFormValues,
-    unknown,
-    ParsedTimer
-  >({
+  const form = useForm<TimerFormValues, unknown, ParsedTimer>({
     resolver: valibotResolver(TimerForm),
     // With the default "firstError", an invalid label would suppress the duration errors.
     criteriaMode: "all",
@@ -55,6 +52,7 @@ export function useTimerForm({
       },
     ),
   });
+  const { control, formState, trigger } = form;
   const releaseLeaveGuard = useLeaveGuard(formState.isDirty);
   const { isSubmitted } = formState;
 
@@ -63,21 +61,22 @@ export function useTimerForm({
     navigation.goBack();
   }
 
+  const saving = useSubmit(form, async (timer) => {
+    await savePreset(core, timer, original);
+    closeScreen();
+  });
+
   return {
     control,
     original,
     readOnly,
-    busy,
+    isSaving: saving.busy,
+    failure: saving.failure,
     /** The durations are validated together, so changing one can clear the error of another. */
     revalidate: () => isSubmitted && trigger(),
-    saveTimer: handleSubmit((timer) =>
-      run(async () => {
-        await savePreset(core, timer, original);
-        closeScreen();
-      }),
-    ),
+    saveTimer: saving.submit,
     removeTimer: () =>
-      run(async () => {
+      deletion.run(async () => {
         if (!original) return;
         toast({
           text: t("timers.deleted"),

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
+import { FailureText } from "../../../components/FailureText";
 import { IconButton } from "../../../components/IconButton";
 import { SwitchRow } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
@@ -23,7 +24,8 @@ export function TimerEditScreen({ route }: ScreenProps<"TimerEdit">) {
     control,
     original,
     readOnly,
-    busy,
+    isSaving,
+    failure,
     revalidate,
     saveTimer,
     removeTimer,
@@ -50,13 +52,16 @@ export function TimerEditScreen({ route }: ScreenProps<"TimerEdit">) {
       }
       footer={
         !readOnly && (
-          <Button
-            kind="main"
-            label={t(copying ? "timers.edit.saveCopy" : "common.save")}
-            busy={busy}
-            onPress={saveTimer}
-            testID="timer-save"
-          />
+          <>
+            <FailureText>{failure}</FailureText>
+            <Button
+              kind="main"
+              label={t(copying ? "timers.edit.saveCopy" : "common.save")}
+              busy={isSaving}
+              onPress={saveTimer}
+              testID="timer-save"
+            />
+          </>
         )
       }
     >

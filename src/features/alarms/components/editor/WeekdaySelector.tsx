@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
+import { limitedFontScale } from "../../../../theme/fonts";
 import { radius, spacing, touchSize } from "../../../../theme/spacing";
 import { useColors } from "../../../../theme/theme";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
@@ -61,7 +62,7 @@ export function WeekdaySelector({
             >
               <Text
                 variant="titleMedium"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={limitedFontScale}
                 style={{
                   color: isSelected
                     ? colors.onPrimary
