@@ -68,3 +68,7 @@
   padding: 10px 16px;
   font: inherit;
 }
+/* react-native-web ignores a text field's `selectionColor`. */
+::selection {
+  background: #ff8a3d66;
+}

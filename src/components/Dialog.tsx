@@ -11,6 +11,7 @@ import {
 import { Modal, Portal, Text } from "react-native-paper";
 
 import { openDialogCountAtom } from "../atoms/feedbackAtoms";
+import { useConfirmDiscard } from "../hooks/useConfirmDiscard";
 import { limitedFontScale } from "../theme/fonts";
 import { spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
@@ -19,8 +20,8 @@ import { Button } from "./Button";
 interface DialogProps {
   title: string;
   onClose(): void;
-  /** Called for a tap on the backdrop or the system's back action. Defaults to `onClose`. */
-  onDismiss?(): void;
+  /** If true, a tap on the backdrop or the system's back action asks before it calls `onClose`. */
+  isEdited?: boolean;
   /** "Cancel" unless given. */
   closeLabel?: string;
   /** After the button that closes it. */
@@ -35,7 +36,7 @@ interface DialogProps {
 export function Dialog({
   title,
   onClose,
-  onDismiss = onClose,
+  isEdited,
   closeLabel,
   actions,
   holds = "text",
@@ -44,6 +45,7 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const confirmDiscard = useConfirmDiscard();
   const setOpenDialogCount = useSetAtom(openDialogCountAtom);
 
   useEffect(() => {
@@ -54,6 +56,10 @@ export function Dialog({
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   // A layout effect runs before the Portal mounts `children`, so their `autoFocus` still applies.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  async function handleDismiss() {
+    if (!isEdited || (await confirmDiscard())) onClose();
+  }
 
   const heading = (
     <Text
@@ -73,7 +79,7 @@ export function Dialog({
         <View style={styles.fill}>
           <Modal
             visible
-            onDismiss={onDismiss}
+            onDismiss={handleDismiss}
             overlayAccessibilityLabel={t("common.closeDialog")}
             contentContainerStyle={[
               styles.sheet,

@@ -4,7 +4,6 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 
-import { useConfirmDiscard } from "../hooks/useConfirmDiscard";
 import { useSubmit } from "../hooks/useSubmit";
 import { useColors } from "../theme/theme";
 import { Button } from "./Button";
@@ -46,17 +45,11 @@ export function NameDialog({
   const { busy, failure, submit } = useSubmit(form, (values) =>
     onSave(values.name).then(dialog.onClose),
   );
-  const { isDirty } = form.formState;
-  const confirmDiscard = useConfirmDiscard();
-
-  async function handleDismiss() {
-    if (!isDirty || (await confirmDiscard())) dialog.onClose();
-  }
 
   return (
     <Dialog
       {...dialog}
-      onDismiss={handleDismiss}
+      isEdited={form.formState.isDirty}
       actions={
         <Button
           label={saveLabel ?? t("common.save")}

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
     marginHorizontal: spacing.base,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     borderTopWidth: 1,
   },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

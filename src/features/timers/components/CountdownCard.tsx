@@ -21,6 +21,7 @@ import { useSelector } from "../../../hooks/useSelector";
 import { night, sunrise } from "../../../theme/colors";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
+import { GroupBadge } from "../../alarms/components/GroupBadge";
 import { changeTimer, isReset, isRingSuppressed } from "../services/countdowns";
 import { formatEndTime, formatTimerTitle } from "../services/timerText";
 import { CountdownActions } from "./CountdownActions";
@@ -69,10 +70,6 @@ function CountdownCardContent({
   const paused = countdown.state === "paused";
   const ready = isReset(countdown);
   const action = paused ? "resume" : "pause";
-  const origin = [
-    !inGroup && groupName,
-    starter && t("timers.startedBy", { name: starter.displayName }),
-  ];
   const status = [
     paused
       ? t(ready ? "timers.ready" : "timers.paused")
@@ -89,9 +86,14 @@ function CountdownCardContent({
       <View style={styles.line}>
         <View style={styles.fill}>
           <Text variant="titleMedium">{title}</Text>
-          {origin.some(Boolean) && (
-            <QuietText>{origin.filter(Boolean).join(" · ")}</QuietText>
-          )}
+          <View style={styles.origin}>
+            {groupName && !inGroup ? <GroupBadge name={groupName} /> : null}
+            {starter && (
+              <QuietText>
+                {t("timers.startedBy", { name: starter.displayName })}
+              </QuietText>
+            )}
+          </View>
         </View>
         {groupId && <MemberAvatar member={starter} size={32} />}
       </View>
@@ -161,6 +163,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.base, borderRadius: radius.card },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
+  origin: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
   progressCenter: {
     position: "absolute",
     inset: 0,

@@ -1,4 +1,5 @@
 import { isFor, type Member } from "@social-clock/contract";
+import isEqual from "fast-deep-equal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -38,6 +39,7 @@ function MembersDialog({
     <Dialog
       title={t("alarms.edit.members.title")}
       holds="rows"
+      isEdited={!isEqual(memberIds, initialMemberIds)}
       onClose={onClose}
       actions={
         <Button
