@@ -25,33 +25,36 @@ interface Agenda {
   runsOutAt: number;
 }
 
-function soonest<Entry extends { slot: Slot }>(
+function takeEarliest<Entry extends { slot: Slot }>(
   entries: Entry[],
   count: number,
 ): Entry[] {
   return entries.sort((a, b) => a.slot.dueAt - b.slot.dueAt).slice(0, count);
 }
 
-function alarmItems(state: State, now: number, count: number): Agenda {
-  const nexts: { standing: Standing; slot: Slot; isNext: boolean }[] = [];
+function buildAlarmAgenda(state: State, now: number, count: number): Agenda {
+  const nextRings: { standing: Standing; slot: Slot; isNext: boolean }[] = [];
   for (const alarm of Object.values(alarmsOf(state))) {
     const standing = standingOf(state, alarm);
     const slot = comingSlots(state, standing, now, 1)[0];
-    if (slot) nexts.push({ standing, slot, isNext: true });
+    if (slot) nextRings.push({ standing, slot, isNext: true });
   }
 
-  // Later rings are worked out only as far as they could still find a place.
-  const firsts = soonest(nexts, count);
-  const horizon = firsts[count - 1]?.slot.dueAt ?? Infinity;
+  // A ring after `cutoffAt` cannot be among the first `count`, so it is not computed.
+  const earliestRings = takeEarliest(nextRings, count);
+  const cutoffAt = earliestRings[count - 1]?.slot.dueAt ?? Infinity;
   let runsOutAt = Infinity;
-  const laters = firsts.flatMap(({ standing, slot: { dueAt } }) => {
-    const more = Math.min(ringsAhead - 1, Math.ceil((horizon - dueAt) / dayMs));
-    const slots = comingSlots(state, standing, now, more + 1);
+  const laterRings = earliestRings.flatMap(({ standing, slot: { dueAt } }) => {
+    const laterRingCount = Math.min(
+      ringsAhead - 1,
+      Math.ceil((cutoffAt - dueAt) / dayMs),
+    );
+    const slots = comingSlots(state, standing, now, laterRingCount + 1);
     runsOutAt = Math.min(runsOutAt, slots[ringsAhead - 1]?.dueAt ?? Infinity);
     return slots.slice(1).map((slot) => ({ standing, slot, isNext: false }));
   });
 
-  const items = soonest(firsts.concat(laters), count).map(
+  const items = takeEarliest(earliestRings.concat(laterRings), count).map(
     ({ standing, slot, isNext }) => ({
       at: slot.dueAt,
       ring: alarmRing(state, standing.alarm, slot),
@@ -87,7 +90,7 @@ export function agendaOf(
       .forEach(({ ring }, index) => add(ring, index === 0));
   }
 
-  const alarms = alarmItems(state, now, cap + 1);
+  const alarms = buildAlarmAgenda(state, now, cap + 1);
   return {
     items: items
       .concat(alarms.items)

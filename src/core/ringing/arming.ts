@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import type { ScheduleEntry, SchedulerTraits } from "../platform/scheduler";
 import { sourceOf } from "./ids";
 import { createCachedPlanner } from "./planCache";
-import { receiptsOf } from "./receipts";
+import { createAnswerMarkers } from "./answerMarkers";
 import { createReconciler } from "./reconciler";
 import { reportsOf } from "./reports";
 import { ringingNow } from "./selectors";
@@ -19,7 +19,7 @@ export interface Snapshot {
   traits: SchedulerTraits;
   wording: Wording;
   /** Storage may not hold the ledger. */
-  unstored: boolean;
+  isLedgerUnsaved: boolean;
   isUnread(sourceId: string): boolean;
 }
 
@@ -58,19 +58,22 @@ export function createArming(context: Context, step: () => void) {
   const schedule = work.serial("ringing.schedule", async () => {
     const snapshot = latest;
     const { state, now, traits, wording } = snapshot;
-    const receipts =
-      snapshot.unstored && traits.rungBy === "app"
-        ? receiptsOf(state, now)
+    const answerMarkers =
+      snapshot.isLedgerUnsaved && traits.rungBy === "app"
+        ? createAnswerMarkers(state, now)
         : [];
-    const cap = traits.cap - receipts.length;
-    const wanted = planEntries(state, now, { ...traits, cap }, wording).concat(
-      receipts,
-    );
+    const cap = traits.cap - answerMarkers.length;
+    const plannedEntries = planEntries(
+      state,
+      now,
+      { ...traits, cap },
+      wording,
+    ).concat(answerMarkers);
     const isTolerated = ({ id }: ScheduleEntry) => isUnaccounted(snapshot, id);
     cancelRetry?.();
     cancelRetry = services.clock.after(retryMs, step);
     const result = await reconcile({
-      wanted,
+      wanted: plannedEntries,
       cap: traits.cap,
       isSpared: (entry) =>
         isSounding(snapshot, entry) ||
@@ -80,13 +83,13 @@ export function createArming(context: Context, step: () => void) {
     if (result.complete) cancelRetry();
 
     // An entry whose time has passed is not offered again, so its refusal stands.
-    for (const { id, at } of wanted)
+    for (const { id, at } of plannedEntries)
       if (at <= time.wall() && refused.has(id)) result.refused.add(id);
     const newlyRefused = [...result.refused].some((id) => !refused.has(id));
     refused = result.refused;
     if (newlyRefused) step();
 
-    const inOs = wanted.flatMap((entry) =>
+    const inOs = plannedEntries.flatMap((entry) =>
       entry.kind === "ring" && !refused.has(entry.id) ? entry.alert.target : [],
     );
     const reports = reportsOf(state, traits, new Set(inOs));

@@ -11,8 +11,8 @@ import { createArming } from "./arming";
 import { toSteady, toWall } from "./clocks";
 import { endsOf } from "./countdownEnds";
 import { entryIdOf, readPayload } from "./ids";
-import { createLookout } from "./lookout";
-import { isReceipt } from "./receipts";
+import { createOsReader } from "./osReader";
+import { isAnswerMarker } from "./answerMarkers";
 import { appMakesSound } from "./rules";
 import { activeRings, ringingNow } from "./selectors";
 import { missedNotices } from "./shade";
@@ -55,52 +55,57 @@ function soundedEntries(state: State, records: RingRecord[]): string[] {
 export function createEngine(context: Context) {
   const { services, store, time, work, i18n } = context;
   const { scheduler, clock, notifications } = services;
-  let unstored = false;
-  let voicedIds: string[] = [];
+  let isLedgerUnsaved = false;
+  let audibleEntryIds: string[] = [];
   let cancelTimer: (() => void) | undefined;
 
   const step = work.serial("ringing.step", takeStep);
-  const lookout = createLookout(context);
+  const osReader = createOsReader(context);
   const arming = createArming(context, step);
   const sounder = createSounder(context);
   const wordingFor = (state: State) =>
     createWording(state, i18n.t, services.files);
 
   /** Has the sound, the live feed and the outbox follow the ledger. It waits for nothing. */
-  function follow(dealtWith: string[] = []) {
+  function follow(handledEntryIds: string[] = []) {
     const state = store.get();
     const { foreground } = state.live;
     const ringing = ringingNow(state);
-    const voiced = appMakesSound(lookout.rungBy(), foreground)
+    const audibleRings = appMakesSound(osReader.getTraits().rungBy, foreground)
       ? ringing
       : ringing.filter(
           (ring) => foreground && arming.isRefused(entryIdOf(ring)),
         );
-    // A ring can begin without its "fired" event, and the backstop must not double it.
-    const begun = voiced.map(entryIdOf).filter((id) => !voicedIds.includes(id));
-    voicedIds = voiced.map(entryIdOf);
-    sounder(voiced.map(wordingFor(state).alert), [...dealtWith, ...begun]);
+    // A ring can begin without its "fired" event, and the backstop must not sound it as well.
+    const startedEntryIds = audibleRings
+      .map(entryIdOf)
+      .filter((id) => !audibleEntryIds.includes(id));
+    audibleEntryIds = audibleRings.map(entryIdOf);
+    sounder(audibleRings.map(wordingFor(state).alert), [
+      ...handledEntryIds,
+      ...startedEntryIds,
+    ]);
     const listening = ringing.some(({ groupId }) => groupId !== null);
     store.apply(({ live }) => Object.assign(live, { listening }));
     tellGroups(context);
   }
 
-  /** The OS keeps its records, and is given receipts, until storage has the ledger. */
-  async function confirmStored(records: RingRecord[]) {
+  /** Until the flush succeeds, the OS keeps `records` and also holds answer markers. */
+  async function flushLedger(records: RingRecord[]) {
     const failed = await store.flush().then(
       () => false,
       () => true,
     );
-    if (failed !== unstored) step();
-    unstored = failed;
+    if (failed !== isLedgerUnsaved) step();
+    isLedgerUnsaved = failed;
     if (!failed && records.length > 0)
       await scheduler.forgetRecords(records.map(({ id }) => id));
   }
 
   async function takeStep() {
-    const { traits, records, listed } = await lookout.readOs();
-    const moment = lookout.momentNow(records, listed);
-    unstored ||= listed.some(isReceipt);
+    const { traits, records, listed } = await osReader.readScheduler();
+    const moment = osReader.captureMoment(records, listed);
+    isLedgerUnsaved ||= listed.some(isAnswerMarker);
     const missedBefore = missedNotices(store.get());
     store.apply(advance(moment));
     follow([
@@ -115,7 +120,7 @@ export function createEngine(context: Context) {
       now: moment.now,
       traits,
       wording,
-      unstored,
+      isLedgerUnsaved,
       isUnread: moment.isUnread,
     });
     cancelTimer?.();
@@ -130,7 +135,7 @@ export function createEngine(context: Context) {
           notifications.show(wording.missed(notice)),
           "ringing.missed",
         );
-    work.track(confirmStored(records), "ringing.store");
+    work.track(flushLedger(records), "ringing.store");
   }
 
   return {
@@ -138,7 +143,7 @@ export function createEngine(context: Context) {
     follow,
     reconcile: () => step().then(arming.waitForLastRun),
     rewriteAll: arming.distrust,
-    noteFired: lookout.noteFired,
-    noteShown: lookout.noteShown,
+    recordFiredEntry: osReader.recordFiredEntry,
+    recordSoundedEntry: osReader.recordSoundedEntry,
   };
 }

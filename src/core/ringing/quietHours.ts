@@ -25,11 +25,11 @@ export function isHeld(state: State, alarm: Alarm, offered: Timing): boolean {
   if (!groupId || !state.quietHours[groupId] || !state.profile) return false;
   const me = state.profile.id;
   const armed = state.ledger.alarms[alarm.id];
-  const agreed = [armed?.timing, armed?.confirmedTiming].some(
+  const isAccepted = [armed?.timing, armed?.confirmedTiming].some(
     (timing) => timing?.date === offered.date && isSameTime(timing, offered),
   );
   const setByMe = alarm.updatedBy === me && alarm.setAt !== armed?.heldSetAt;
-  if (agreed || setByMe) return false;
+  if (isAccepted || setByMe) return false;
 
   // Joining shows the alarms that are there, each with its switch.
   const joinedAt = state.groups[groupId]?.members[me]?.joinedAt ?? 0;

@@ -74,7 +74,7 @@ export function createRinging(context: Context): Ringing {
     // An ended occurrence with this id may be an earlier ring, from before a zone or clock change.
     const known = findOccurrence();
     if (!known || !isActive(known)) {
-      if (entry?.kind === "ring") engine.noteShown(entry);
+      if (entry?.kind === "ring") engine.recordSoundedEntry(entry);
       await engine.step();
     }
     const ring = findOccurrence();
@@ -87,7 +87,7 @@ export function createRinging(context: Context): Ringing {
     if (event.type === "launch") watchState();
     if (event.type === "boot" || event.type === "update") engine.rewriteAll();
     if (event.type === "fired" && event.entry.kind === "ring")
-      engine.noteFired(event.entry);
+      engine.recordFiredEntry(event.entry);
     return engine.step();
   });
 

@@ -29,13 +29,13 @@ export function upcomingId(occurrenceId: string, dueAt: number): string {
 const line = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join(" · ");
 
-/** Every plan words the same few phrases again, and i18next is slow without a JIT. */
-const remembering = memoise((t: TFunction, _locale: string) => {
-  const phrases = new Map<string, unknown>();
+/** Caches the results of `t`: every plan translates the same few keys, and i18next is slow without a JIT. */
+const createCachedTranslator = memoise((t: TFunction, _locale: string) => {
+  const translations = new Map<string, unknown>();
   return ((...args: Parameters<TFunction>) => {
     const key = JSON.stringify(args);
-    if (!phrases.has(key)) phrases.set(key, t(...args));
-    return phrases.get(key);
+    if (!translations.has(key)) translations.set(key, t(...args));
+    return translations.get(key);
   }) as TFunction;
 });
 
@@ -45,7 +45,7 @@ export function createWording(
   translate: TFunction,
   files: Pick<Files, "soundPath">,
 ) {
-  const t = remembering(translate, state.live.locale);
+  const t = createCachedTranslator(translate, state.live.locale);
   const format = selectFormat(state, translate);
   const titles = t("rings.actions", { returnObjects: true });
   const timeAt = (at: number) => format.time(localTime(at, state.live.zone));

@@ -11,7 +11,7 @@ import {
   type OccurrenceEvent,
   reduce,
 } from "../occurrence";
-import { hasReceipt } from "../receipts";
+import { hasAnswerMarker } from "../answerMarkers";
 import {
   appMakesSound,
   isPermitted,
@@ -33,7 +33,7 @@ function withSource(turn: Turn, ring: Occurrence): Occurrence {
   const alarm = alarmsOf(state)[ring.sourceId];
   const countdown = countdownsOf(state)[ring.sourceId];
 
-  if (hasReceipt(turn.listed, ring))
+  if (hasAnswerMarker(turn.listed, ring))
     return reduce(ring, {
       type: "answer",
       outcome: "dismissed",
