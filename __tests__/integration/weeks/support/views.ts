@@ -1,13 +1,13 @@
+import { describeNames } from "../../../../src/features/alarms/services/alarmText";
 import { describeException } from "../../../../src/features/alarms/services/exceptions";
 import { selectMembers } from "../../../../src/features/alarms/services/members";
 import { getMemberTimes } from "../../../../src/features/alarms/services/memberTimes";
-import { getWording } from "../../../../src/features/alarms/services/noticeAlerts";
+import { getFormatContext } from "../../../../src/features/alarms/services/noticeAlerts";
 import {
   describeSchedule,
   getAlarmStatus,
   getStatusMessages,
 } from "../../../../src/features/alarms/services/status";
-import { describeNames } from "../../../../src/features/alarms/services/wording";
 import { isConfirmed } from "../../../../src/features/roster/services/entry";
 import { formatRosterSummary } from "../../../../src/features/roster/services/formatRoster";
 import { selectRoster } from "../../../../src/features/roster/services/roster";
@@ -18,20 +18,20 @@ const joinTexts = (texts) => texts.filter(Boolean).join(" · ");
 /** The time, schedule, status messages and exceptions on an alarm's card. */
 export function readAlarmCard(phone, alarmId: string) {
   return runWithAlarm(phone, alarmId, (core, alarm) => {
-    const wording = getWording(core);
-    const status = getAlarmStatus(core.store.get(), alarmId, wording.now);
+    const formatContext = getFormatContext(core);
+    const status = getAlarmStatus(core.store.get(), alarmId, formatContext.now);
     const { day, time, repeat, nextRing, origin } = describeSchedule(
-      wording,
+      formatContext,
       status,
     );
     return joinTexts([
-      [day, wording.format.time(time)].join(" ").trim(),
+      [day, formatContext.format.time(time)].join(" ").trim(),
       repeat,
       nextRing,
       origin,
-      ...getStatusMessages(wording, status, time).map(({ text }) => text),
+      ...getStatusMessages(formatContext, status, time).map(({ text }) => text),
       ...status.exceptions.map((exception) =>
-        describeException(wording, alarm, exception),
+        describeException(formatContext, alarm, exception),
       ),
     ]);
   });
@@ -40,7 +40,7 @@ export function readAlarmCard(phone, alarmId: string) {
 /** The editor's "When it rings for each member", one line per zone. */
 export function readMemberTimes(phone, alarmId: string) {
   return runWithAlarm(phone, alarmId, (core, alarm) => {
-    const { t, format, now } = getWording(core);
+    const { t, format, now } = getFormatContext(core);
     const groupMembers = selectMembers(core.store.get(), alarm.groupId);
     return getMemberTimes(alarm, groupMembers, now).map(
       ({ zone, members, next, isAtNight, shiftedRing }) =>

@@ -2,6 +2,7 @@ import equal from "fast-deep-equal";
 
 import type { Occurrence, Outcome } from "../../../models/Ledger";
 import { alarmsOf, countdownsOf } from "../../sync/view";
+import { hasAnswerMarker } from "../answerMarkers";
 import { settlingAnswer } from "../answers";
 import { endsOf } from "../countdownEnds";
 import { entryIdOf } from "../ids";
@@ -11,7 +12,6 @@ import {
   type OccurrenceEvent,
   reduce,
 } from "../occurrence";
-import { hasAnswerMarker } from "../answerMarkers";
 import {
   appMakesSound,
   isPermitted,

@@ -10,9 +10,9 @@ import { useTask } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
-import { useWording } from "../hooks/useWording";
+import { useFormatContext } from "../hooks/useFormatContext";
+import { describeWait } from "../services/alarmText";
 import { selectNextRingTime, selectSortedAlarmIds } from "../services/order";
-import { describeWait } from "../services/wording";
 import { HeldAlarms } from "./HeldAlarms";
 import { Notices } from "./Notices";
 import { PermissionCard } from "./PermissionCard";
@@ -61,7 +61,7 @@ function VolumeWarning() {
 
 function NextAlarmLine() {
   const colors = useColors();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const dueAt = useSelector(selectNextRingTime);
   const color = dueAt ? colors.primary : colors.onSurfaceVariant;
   return (
@@ -71,8 +71,10 @@ function NextAlarmLine() {
       testID="next-alarm"
     >
       {dueAt
-        ? wording.t("alarms.nextIn", { wait: describeWait(wording, dueAt) })
-        : wording.t("alarms.noneOn")}
+        ? formatContext.t("alarms.nextIn", {
+            wait: describeWait(formatContext, dueAt),
+          })
+        : formatContext.t("alarms.noneOn")}
     </Text>
   );
 }

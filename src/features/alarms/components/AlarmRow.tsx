@@ -15,7 +15,7 @@ import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { RosterLine } from "../../roster/components/RosterLine";
 import { useAlarmToasts } from "../hooks/useAlarmToasts";
-import { useWording } from "../hooks/useWording";
+import { useFormatContext } from "../hooks/useFormatContext";
 import { switchAlarm } from "../services/alarms";
 import {
   describeSchedule,
@@ -38,18 +38,18 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
   const colors = useColors();
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const wording = useWording();
-  const { showNextRing, deleteWithUndo } = useAlarmToasts(wording);
+  const formatContext = useFormatContext();
+  const { showNextRing, deleteWithUndo } = useAlarmToasts(formatContext);
   const status = useSelector((state) =>
     getAlarmStatus(state, alarmId, core.time.wall()),
   );
   if (!status) return null;
 
-  const { t, format } = wording;
+  const { t, format } = formatContext;
   const { alarm, next, snooze, inactiveReason, isEditable, isHeld } = status;
   const groupName = inGroup ? null : status.groupName;
-  const description = describeSchedule(wording, status);
-  const messages = getStatusMessages(wording, status, description.time);
+  const description = describeSchedule(formatContext, status);
+  const messages = getStatusMessages(formatContext, status, description.time);
   const time = format.time(description.time);
   const label = titleOf({ kind: "alarm", label: alarm.label }, t);
   // The visible text in its visible order, as voice control requires.
@@ -117,8 +117,8 @@ function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
             testID="alarm-switch"
           />
         </View>
-        <SnoozeLine wording={wording} status={status} />
-        <ExceptionLines wording={wording} status={status} />
+        <SnoozeLine formatContext={formatContext} status={status} />
+        <ExceptionLines formatContext={formatContext} status={status} />
         {alarm.groupId && <RosterLine alarmId={alarmId} />}
       </View>
     </SwipeToDelete>

@@ -5,7 +5,7 @@ import { ClockTime } from "../../../components/ClockTime";
 import { QuietText } from "../../../components/QuietText";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
-import type { AlarmDescription } from "../services/wording";
+import type { AlarmDescription } from "../services/alarmText";
 import { GroupBadge } from "./GroupBadge";
 import { StatusLine } from "./StatusLine";
 

@@ -1,13 +1,13 @@
 import { Button } from "../../../components/Button";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt } from "../../../hooks/useFeedback";
+import type { FormatContext } from "../services/alarmText";
 import { describeException, undoException } from "../services/exceptions";
 import type { AlarmStatus } from "../services/status";
-import type { Wording } from "../services/wording";
 import { StatusLine } from "./StatusLine";
 
 interface ExceptionLinesProps {
-  wording: Wording;
+  formatContext: FormatContext;
   status: AlarmStatus;
 }
 
@@ -15,15 +15,15 @@ const icons = { skip: "debug-step-over", pause: "pause-circle-outline" };
 
 /** An alarm's active skips and pauses, with an Undo button on those that the user may change. */
 export function ExceptionLines({
-  wording,
+  formatContext,
   status: { alarm, exceptions, isEditable },
 }: ExceptionLinesProps) {
   const core = useCore();
   const attempt = useAttempt();
-  const { t } = wording;
+  const { t } = formatContext;
 
   return exceptions.map((exception) => {
-    const text = describeException(wording, alarm, exception);
+    const text = describeException(formatContext, alarm, exception);
     return (
       <StatusLine
         key={text}

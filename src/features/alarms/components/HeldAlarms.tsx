@@ -6,22 +6,22 @@ import { useCore } from "../../../hooks/useCore";
 import { useAttempt } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
 import { useAlarmToasts } from "../hooks/useAlarmToasts";
-import { useWording } from "../hooks/useWording";
-import { describeInstant } from "../services/wording";
+import { useFormatContext } from "../hooks/useFormatContext";
+import { describeInstant } from "../services/alarmText";
 
 /** An accept-or-decline prompt for each alarm that another member set in the user's quiet hours. */
 export function HeldAlarms() {
   const { ringing, time } = useCore();
   const attempt = useAttempt();
-  const wording = useWording();
-  const { showNextRing } = useAlarmToasts(wording);
+  const formatContext = useFormatContext();
+  const { showNextRing } = useAlarmToasts(formatContext);
   const items = useSelector((state) =>
     heldAlarms(state, time.wall()).map((item) => ({
       ...item,
       group: state.groups[item.alarm.groupId ?? ""]?.group.name,
     })),
   );
-  const { t } = wording;
+  const { t } = formatContext;
   const answerRequest = (alarmId: string, isAccepted: boolean) =>
     attempt(async () => {
       await (isAccepted
@@ -37,13 +37,13 @@ export function HeldAlarms() {
       icon="weather-night"
       title={t("alarms.held.title", {
         label: titleOf({ kind: "alarm", label: alarm.label }, t),
-        when: describeInstant(wording, offered.dueAt),
+        when: describeInstant(formatContext, offered.dueAt),
       })}
       body={
         armedRing
           ? t("alarms.held.moved", {
               group,
-              when: describeInstant(wording, armedRing.dueAt),
+              when: describeInstant(formatContext, armedRing.dueAt),
             })
           : t("alarms.held.created", { group })
       }

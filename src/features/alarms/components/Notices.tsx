@@ -11,7 +11,7 @@ import { useConfirm, useTask } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
 import type { Notice } from "../../../models/Notice";
 import { useAlarmToasts } from "../hooks/useAlarmToasts";
-import { useWording } from "../hooks/useWording";
+import { useFormatContext } from "../hooks/useFormatContext";
 import {
   closeNotices,
   describeNotice,
@@ -26,12 +26,12 @@ const pageSize = 10;
 function NoticeCard({ notice }: { notice: Notice }) {
   const core = useCore();
   const navigation = useNavigation();
-  const wording = useWording();
-  const { showNextRing } = useAlarmToasts(wording);
+  const formatContext = useFormatContext();
+  const { showNextRing } = useAlarmToasts(formatContext);
   const { run } = useTask();
   const member = useSelector((state) => selectNoticeMember(state, notice));
-  const content = describeNotice(wording, notice, member);
-  const { t } = wording;
+  const content = describeNotice(formatContext, notice, member);
+  const { t } = formatContext;
 
   return (
     <Callout

@@ -1,18 +1,18 @@
 import { Button } from "../../../components/Button";
 import { localTime } from "../../../core/time/zones";
 import { useCore } from "../../../hooks/useCore";
+import type { FormatContext } from "../services/alarmText";
 import type { AlarmStatus } from "../services/status";
-import type { Wording } from "../services/wording";
 import { StatusLine } from "./StatusLine";
 
 interface SnoozeLineProps {
-  wording: Wording;
+  formatContext: FormatContext;
   status: AlarmStatus;
 }
 
 /** An alarm's pending snooze, with a button that ends it. */
 export function SnoozeLine({
-  wording: { t, format, zone },
+  formatContext: { t, format, zone },
   status: { alarm, snooze },
 }: SnoozeLineProps) {
   const { ringing } = useCore();

@@ -22,7 +22,7 @@ import {
 } from "../services/draft";
 import { getAlarmStatus } from "../services/status";
 import { useAlarmToasts } from "./useAlarmToasts";
-import { useWording } from "./useWording";
+import { useFormatContext } from "./useFormatContext";
 
 /** The props of a component that edits some fields of the form. */
 export interface DraftFieldProps {
@@ -39,9 +39,9 @@ export function useAlarmForm({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const wording = useWording();
-  const { t, now } = wording;
-  const { showNextRing, deleteWithUndo } = useAlarmToasts(wording);
+  const formatContext = useFormatContext();
+  const { t, now } = formatContext;
+  const { showNextRing, deleteWithUndo } = useAlarmToasts(formatContext);
 
   const status = useSelector((state) =>
     alarmId ? getAlarmStatus(state, alarmId, now) : null,

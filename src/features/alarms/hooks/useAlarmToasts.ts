@@ -3,10 +3,10 @@ import type { Alarm } from "@social-clock/contract";
 import { useCore } from "../../../hooks/useCore";
 import { useToast } from "../../../hooks/useFeedback";
 import { deleteAlarm } from "../services/alarms";
+import type { FormatContext } from "../services/alarmText";
 import { describeNextRing, getAlarmStatus } from "../services/status";
-import type { Wording } from "../services/wording";
 
-export function useAlarmToasts(wording: Wording) {
+export function useAlarmToasts(formatContext: FormatContext) {
   const core = useCore();
   const showToast = useToast();
   return {
@@ -14,12 +14,14 @@ export function useAlarmToasts(wording: Wording) {
       const now = core.time.wall();
       const status = getAlarmStatus(core.store.get(), alarmId, now);
       if (status)
-        showToast({ text: describeNextRing({ ...wording, now }, status) });
+        showToast({
+          text: describeNextRing({ ...formatContext, now }, status),
+        });
     },
     async deleteWithUndo(alarm: Alarm) {
       const undo = await deleteAlarm(core, alarm);
       showToast({
-        text: wording.t(
+        text: formatContext.t(
           alarm.groupId ? "alarms.deletedForEveryone" : "alarms.deleted",
         ),
         undo,

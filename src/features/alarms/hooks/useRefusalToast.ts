@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useCore } from "../../../hooks/useCore";
 import { useToast } from "../../../hooks/useFeedback";
-import { getAddedNotices, getWording } from "../services/noticeAlerts";
+import { getAddedNotices, getFormatContext } from "../services/noticeAlerts";
 import { describeNotice } from "../services/notices";
 
 /** For the Alarms screen: shows each new refusal as a toast, unless that screen is focused and lists it. */
@@ -20,7 +20,11 @@ export function useRefusalToast(): void {
         );
         if (!refusal) return;
         if (refusal.subject === "alarm" && navigation.isFocused()) return;
-        const { title, body } = describeNotice(getWording(core), refusal, null);
+        const { title, body } = describeNotice(
+          getFormatContext(core),
+          refusal,
+          null,
+        );
         showToast({ text: `${title}\n${body}` });
       }),
     [core, navigation, showToast],

@@ -10,11 +10,11 @@ import { instantOf, localTime } from "../../../core/time/zones";
 import type { Slot } from "../../../models/Ledger";
 import type { State } from "../../../models/State";
 import { putSharedAlarm } from "./alarms";
+import type { FormatContext } from "./alarmText";
 import {
   type ExceptionFields,
   getPendingSkipDates,
 } from "./retainedExceptions";
-import type { Wording } from "./wording";
 
 export type ExceptionScope = "me" | "everyone";
 
@@ -65,7 +65,7 @@ export function getActiveExceptions(
 }
 
 export function describeException(
-  { t, format }: Wording,
+  { t, format }: FormatContext,
   alarm: Alarm,
   { kind, scope, deviceDate }: AlarmException,
 ): string {

@@ -5,12 +5,16 @@ import { selectFormat } from "../../../core/time/format";
 import type { Notice } from "../../../models/Notice";
 import { tabLink } from "../../../models/routes";
 import type { State } from "../../../models/State";
+import type { FormatContext } from "./alarmText";
 import { describeNotice } from "./notices";
-import type { Wording } from "./wording";
 
 const maxLineCount = 3;
 
-export function getWording({ store, i18n: { t }, time }: Core): Wording {
+export function getFormatContext({
+  store,
+  i18n: { t },
+  time,
+}: Core): FormatContext {
   const state = store.get();
   const { zone, firstWeekday } = state.live;
   const format = selectFormat(state, t);
@@ -32,17 +36,17 @@ function needsNotification({ groups }: State, notice: Notice): boolean {
 }
 
 function buildNotificationText(
-  wording: Wording,
+  formatContext: FormatContext,
   firstNotice: Notice,
   otherNotices: Notice[],
 ): Pick<LocalNotification, "title" | "body"> {
-  const { title, body } = describeNotice(wording, firstNotice, null);
+  const { title, body } = describeNotice(formatContext, firstNotice, null);
   const lines = otherNotices
     .slice(0, maxLineCount)
-    .map((notice) => describeNotice(wording, notice, null).title);
+    .map((notice) => describeNotice(formatContext, notice, null).title);
   const omittedCount = otherNotices.length - lines.length;
   if (omittedCount > 0)
-    lines.push(wording.t("groups.events.more", { count: omittedCount }));
+    lines.push(formatContext.t("groups.events.more", { count: omittedCount }));
   return { title, body: [body, ...lines].join("\n") };
 }
 
@@ -56,13 +60,13 @@ export function notifyOfAlarmNotices(core: Core): void {
     ).filter((notice) => needsNotification(state, notice));
     if (!firstNotice) return;
 
-    const wording = getWording(core);
+    const formatContext = getFormatContext(core);
     // `state` no longer has the quiet hours of a lost group.
     const isSilent = Object.keys(previous.quietHours).some((groupId) =>
-      isQuiet(previous, groupId, wording.now),
+      isQuiet(previous, groupId, formatContext.now),
     );
     const notification: LocalNotification = {
-      ...buildNotificationText(wording, firstNotice, otherNotices),
+      ...buildNotificationText(formatContext, firstNotice, otherNotices),
       id: `alarm-notice/${firstNotice.id}`,
       category: isSilent ? "upcoming" : "sharedAlarms",
       link: tabLink("Alarms"),

@@ -6,8 +6,12 @@ import type { Recipe } from "../../../core/storage/store";
 import type { Notice } from "../../../models/Notice";
 import type { State } from "../../../models/State";
 import { putPersonalAlarm } from "./alarms";
+import {
+  describeAlarm,
+  describeInstant,
+  type FormatContext,
+} from "./alarmText";
 import { convertToDraft, moveDraftToGroup } from "./draft";
-import { describeAlarm, describeInstant, type Wording } from "./wording";
 
 interface NoticeContent {
   tone: "info" | "warning" | "error";
@@ -38,17 +42,17 @@ export function selectNoticeMember(
     : null;
 }
 
-function describeSchedule(wording: Wording, alarm: AlarmFields) {
-  const { time, repeat } = describeAlarm(wording, alarm);
+function describeSchedule(formatContext: FormatContext, alarm: AlarmFields) {
+  const { time, repeat } = describeAlarm(formatContext, alarm);
   return {
-    label: titleOf({ kind: "alarm", label: alarm.label }, wording.t),
-    time: wording.format.time(time),
+    label: titleOf({ kind: "alarm", label: alarm.label }, formatContext.t),
+    time: formatContext.format.time(time),
     repeat,
   };
 }
 
 function describeRefusal(
-  wording: Wording,
+  formatContext: FormatContext,
   {
     standing: alarm,
     subject,
@@ -56,7 +60,7 @@ function describeRefusal(
     code,
   }: Extract<Notice, { type: "refused" }>,
 ): string {
-  const { t } = wording;
+  const { t } = formatContext;
   const reason = t(`common.refusal.${code}`, { ...limits, formats: "" });
   if (!alarm)
     return t("alarms.notice.refused", {
@@ -64,27 +68,27 @@ function describeRefusal(
       reason,
     });
   return t(alarm.enabled ? "alarms.notice.stands" : "alarms.notice.staysOff", {
-    ...describeSchedule(wording, alarm),
+    ...describeSchedule(formatContext, alarm),
     reason,
   });
 }
 
 export function describeNotice(
-  wording: Wording,
+  formatContext: FormatContext,
   notice: Notice,
   member: Member | null,
 ): NoticeContent {
-  const { t } = wording;
+  const { t } = formatContext;
   switch (notice.type) {
     case "refused":
       return {
         tone: "error",
         icon: "alert-circle-outline",
         title: t("common.notSaved"),
-        body: describeRefusal(wording, notice),
+        body: describeRefusal(formatContext, notice),
       };
     case "alarmLost": {
-      const schedule = describeSchedule(wording, notice.alarm);
+      const schedule = describeSchedule(formatContext, notice.alarm);
       return {
         tone: "warning",
         icon: "alarm-off",
@@ -100,7 +104,7 @@ export function describeNotice(
         tone: "warning",
         icon: "bell-alert-outline",
         title: t(`rings.missed.${notice.subject}`),
-        body: [notice.label, describeInstant(wording, notice.dueAt)]
+        body: [notice.label, describeInstant(formatContext, notice.dueAt)]
           .filter(Boolean)
           .join(" · "),
       };
@@ -113,7 +117,7 @@ export function describeNotice(
         }),
         body: t("alarms.notice.answered.body", {
           label: titleOf({ kind: "alarm", label: notice.label }, t),
-          when: describeInstant(wording, notice.at),
+          when: describeInstant(formatContext, notice.at),
         }),
       };
     case "dataSetAside":

@@ -13,15 +13,15 @@ import type { TimeOfDay } from "../../../core/time/format";
 import { localTime } from "../../../core/time/zones";
 import type { Slot } from "../../../models/Ledger";
 import type { State } from "../../../models/State";
-import { type AlarmException, getActiveExceptions } from "./exceptions";
-import { selectMissingPermissions } from "./permissions";
 import {
   type AlarmDescription,
   describeAlarm,
   describeInstant,
   describeWait,
-  type Wording,
-} from "./wording";
+  type FormatContext,
+} from "./alarmText";
+import { type AlarmException, getActiveExceptions } from "./exceptions";
+import { selectMissingPermissions } from "./permissions";
 
 /** The state of one alarm on this device. */
 export interface AlarmStatus {
@@ -100,17 +100,17 @@ export function getAlarmStatus(
 
 /** The schedule that an alarm's card shows. */
 export function describeSchedule(
-  wording: Wording,
+  formatContext: FormatContext,
   { alarm, next, isHeld, inactiveReason }: AlarmStatus,
 ): AlarmDescription {
   // `next` is a ring of the previous schedule while the alarm is held, and is null if it is for other members.
   return isHeld || inactiveReason === "notForMe"
-    ? describeAlarm(wording, alarm)
-    : describeAlarm(wording, alarm, next);
+    ? describeAlarm(formatContext, alarm)
+    : describeAlarm(formatContext, alarm, next);
 }
 
 function getSharedAlarmMessage(
-  { t }: Wording,
+  { t }: FormatContext,
   status: AlarmStatus,
 ): StatusMessage | null {
   if (status.inactiveReason || !status.isSwitchedOn)
@@ -131,11 +131,11 @@ function getSharedAlarmMessage(
 
 /** The messages below an alarm's schedule. One names the next ring if that is not at `displayedTime`. */
 export function getStatusMessages(
-  wording: Wording,
+  formatContext: FormatContext,
   status: AlarmStatus,
   displayedTime: TimeOfDay,
 ): StatusMessage[] {
-  const { t, zone } = wording;
+  const { t, zone } = formatContext;
   const { alarm, next } = status;
   const messages: StatusMessage[] = [];
   if (status.isPermissionMissing)
@@ -145,7 +145,7 @@ export function getStatusMessages(
       text: t("alarms.status.missingPermission"),
     });
   const sharedAlarmMessage =
-    alarm.groupId && getSharedAlarmMessage(wording, status);
+    alarm.groupId && getSharedAlarmMessage(formatContext, status);
   if (sharedAlarmMessage) messages.push(sharedAlarmMessage);
   if (
     next &&
@@ -155,7 +155,7 @@ export function getStatusMessages(
       icon: "alarm",
       tone: "warning",
       text: t("alarms.status.nextRing", {
-        when: describeInstant(wording, next.dueAt),
+        when: describeInstant(formatContext, next.dueAt),
       }),
     });
   if (status.isUnshared)
@@ -168,14 +168,15 @@ export function getStatusMessages(
 
 /** "Rings in 7 h 20 min", or the reason why the alarm has no next ring. */
 export function describeNextRing(
-  wording: Wording,
+  formatContext: FormatContext,
   { alarm, next, snooze, inactiveReason, isSwitchedOn, isHeld }: AlarmStatus,
 ): string {
-  const { t } = wording;
+  const { t } = formatContext;
   // Directly after a change of time, `snooze` is stale: the ringing core has yet to end it.
   const isSnoozed = snooze?.slot?.wallTime === wallTimeOf(alarm);
   const dueAt = isSnoozed ? snooze.ringsAt : next?.dueAt;
-  if (dueAt) return t("alarms.ringsIn", { wait: describeWait(wording, dueAt) });
+  if (dueAt)
+    return t("alarms.ringsIn", { wait: describeWait(formatContext, dueAt) });
   if (inactiveReason || !isSwitchedOn)
     return t(`alarms.status.${inactiveReason ?? "offForMe"}`);
   return t(isHeld ? "alarms.status.held" : "alarms.status.expired");

@@ -9,9 +9,9 @@ import { SectionedList } from "../../../components/SectionedList";
 import { mayEditIn } from "../../../core/sync/view";
 import { useSelector } from "../../../hooks/useSelector";
 import { AlarmRow } from "../../alarms/components/AlarmRow";
-import { useWording } from "../../alarms/hooks/useWording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeInstant } from "../../alarms/services/alarmText";
 import { sortByNextRing } from "../../alarms/services/order";
-import { describeInstant } from "../../alarms/services/wording";
 import { CountdownCard } from "../../timers/components/CountdownCard";
 import { PresetRow } from "../../timers/components/PresetRow";
 import { useCountdownIds } from "../../timers/hooks/useCountdownIds";
@@ -29,7 +29,7 @@ export function GroupContents({ group }: { group: Group }) {
   const groupId = group.id;
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const countdownIds = useCountdownIds(groupId);
   const { mayEdit, members, alarmIds, presetIds, events, soundCount } =
     useSelector((state) => ({
@@ -128,7 +128,7 @@ export function GroupContents({ group }: { group: Group }) {
               <ActivityRow
                 key={event.id}
                 event={event}
-                when={describeInstant(wording, event.at)}
+                when={describeInstant(formatContext, event.at)}
               />
             )),
             <Row

@@ -20,8 +20,8 @@ import { useSubmit } from "../../../hooks/useSubmit";
 import type { QuietHours } from "../../../models/QuietHours";
 import { limitedFontScale } from "../../../theme/fonts";
 import { spacing } from "../../../theme/spacing";
-import { useWording } from "../../alarms/hooks/useWording";
-import { describeAlarm } from "../../alarms/services/wording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeAlarm } from "../../alarms/services/alarmText";
 import { useMyName } from "../hooks/useMyName";
 import { type Invitation, joinGroup } from "../services/membership";
 import { OfferedAlarm } from "./OfferedAlarm";
@@ -38,7 +38,7 @@ interface JoinPreviewProps {
 export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
   const { t } = useTranslation();
   const core = useCore();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const myName = useMyName();
   const [optOut, setOptOut] = useState<string[]>([]);
   const [quietHours, setQuietHours] = useState<QuietHours | null>(null);
@@ -58,7 +58,10 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
 
   const isFull = invitation.memberCount >= limits.membersPerGroup;
   const alarms = invitation.alarms
-    .map((alarm) => ({ alarm, description: describeAlarm(wording, alarm) }))
+    .map((alarm) => ({
+      alarm,
+      description: describeAlarm(formatContext, alarm),
+    }))
     .sort((a, b) =>
       wallTimeOf(a.description.time) < wallTimeOf(b.description.time) ? -1 : 1,
     )

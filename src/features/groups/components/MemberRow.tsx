@@ -8,7 +8,7 @@ import { Row } from "../../../components/Row";
 import { localTime } from "../../../core/time/zones";
 import { useSelector } from "../../../hooks/useSelector";
 import { useColors } from "../../../theme/theme";
-import { useWording } from "../../alarms/hooks/useWording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
 import { zoneLabel } from "../../worldClock/services/zoneLabel";
 import { MemberDialog } from "./MemberDialog";
 
@@ -21,7 +21,7 @@ interface MemberRowProps {
 export function MemberRow({ group, member }: MemberRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { format, now } = useWording();
+  const { format, now } = useFormatContext();
   const me = useSelector((state) => state.profile?.id);
   const [open, setOpen] = useState(false);
   const { id, displayName: name, role, zone } = member;

@@ -9,8 +9,8 @@ import { countdownsOf } from "../../../core/sync/view";
 import { useSelector } from "../../../hooks/useSelector";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
-import { useWording } from "../../alarms/hooks/useWording";
-import { describeInstant } from "../../alarms/services/wording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeInstant } from "../../alarms/services/alarmText";
 import { CountdownDigits } from "../../timers/components/CountdownDigits";
 import { useCountdownIds } from "../../timers/hooks/useCountdownIds";
 import { nextSharedRing } from "../services/overview";
@@ -36,11 +36,11 @@ function Item({ icon, label, children }: ItemProps) {
 /** The group's first running countdown, and its next alarm on this phone. */
 export function NextSharedItem({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const [countdownId = ""] = useCountdownIds(groupId);
   const countdown = useSelector((state) => countdownsOf(state)[countdownId]);
   const ring = useSelector((state) =>
-    nextSharedRing(state, groupId, wording.now),
+    nextSharedRing(state, groupId, formatContext.now),
   );
 
   if (!countdown && !ring)
@@ -60,7 +60,7 @@ export function NextSharedItem({ groupId }: { groupId: string }) {
       {ring && (
         <Item icon="alarm" label={ring.label}>
           <Digits size={24} numberOfLines={3}>
-            {describeInstant(wording, ring.dueAt)}
+            {describeInstant(formatContext, ring.dueAt)}
           </Digits>
         </Item>
       )}

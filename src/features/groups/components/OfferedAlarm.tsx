@@ -7,7 +7,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { spacing } from "../../../theme/spacing";
 import { AlarmSummary } from "../../alarms/components/AlarmSummary";
 import { StatusLine } from "../../alarms/components/StatusLine";
-import type { AlarmDescription } from "../../alarms/services/wording";
+import type { AlarmDescription } from "../../alarms/services/alarmText";
 
 interface OfferedAlarmProps {
   alarm: Alarm;

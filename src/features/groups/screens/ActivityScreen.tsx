@@ -15,8 +15,8 @@ import type { Format } from "../../../core/time/format";
 import { localTime } from "../../../core/time/zones";
 import type { ScreenProps } from "../../../models/routes";
 import { spacing } from "../../../theme/spacing";
-import { useWording } from "../../alarms/hooks/useWording";
-import { describeDate } from "../../alarms/services/wording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeDate } from "../../alarms/services/alarmText";
 import { ActivityRow } from "../components/ActivityRow";
 import { GroupScreen } from "../components/GroupScreen";
 import { useActivity } from "../hooks/useActivity";
@@ -44,18 +44,18 @@ function buildRowsByDate(
 
 function Feed({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const { events, hasMore, busy, failure, loadOlderPage } =
     useActivity(groupId);
 
-  const { zone, format } = wording;
+  const { zone, format } = formatContext;
   const rowsByDate = useMemo(
     () => buildRowsByDate(events, zone, format),
     [events, zone, format],
   );
   const sections = [...rowsByDate].map(([date, rows]) => ({
     key: date,
-    title: describeDate(wording, date),
+    title: describeDate(formatContext, date),
     rows,
   }));
 

@@ -9,19 +9,19 @@ import { useTask } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
-import { useWording } from "../../alarms/hooks/useWording";
-import { describeInstant } from "../../alarms/services/wording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeInstant } from "../../alarms/services/alarmText";
 import { type Condition, selectNextAlarmTime } from "../services/conditions";
 
 export function ConditionRow({ name, isMet }: Condition) {
   const core = useCore();
   const colors = useColors();
   const navigation = useNavigation();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const { busy, run } = useTask();
   const volume = useSelector(({ settings }) => settings.volume);
   const nextAlarmTime = useSelector(selectNextAlarmTime);
-  const { t } = wording;
+  const { t } = formatContext;
 
   function formatDescription() {
     if (!isMet) return t(`ringing.condition.${name}.unmet`);
@@ -30,7 +30,7 @@ export function ConditionRow({ name, isMet }: Condition) {
     return nextAlarmTime === null
       ? t("ringing.condition.schedule.none")
       : t("ringing.condition.schedule.met", {
-          time: describeInstant(wording, nextAlarmTime),
+          time: describeInstant(formatContext, nextAlarmTime),
         });
   }
 

@@ -8,8 +8,8 @@ import { type RecentRing, recentRings } from "../../../core/ringing/selectors";
 import { titleOf } from "../../../core/ringing/texts";
 import { useSelector } from "../../../hooks/useSelector";
 import { useColors } from "../../../theme/theme";
-import { useWording } from "../../alarms/hooks/useWording";
-import { describeInstant } from "../../alarms/services/wording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeInstant } from "../../alarms/services/alarmText";
 import { formatRingOutcome } from "../services/ringStatus";
 import { ringIcons } from "./ringIcons";
 
@@ -17,7 +17,7 @@ const collapsedRowCount = 5;
 
 function HistoryRow({ ring }: { ring: RecentRing }) {
   const colors = useColors();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const answeredBy = useSelector(
     ({ groups }) => groups[ring.groupId ?? ""]?.members[ring.by ?? ""] ?? null,
   );
@@ -29,8 +29,8 @@ function HistoryRow({ ring }: { ring: RecentRing }) {
     );
   return (
     <Row
-      title={`${describeInstant(wording, ring.dueAt)} · ${titleOf(ring, wording.t)}`}
-      description={formatRingOutcome(wording, ring, answeredBy)}
+      title={`${describeInstant(formatContext, ring.dueAt)} · ${titleOf(ring, formatContext.t)}`}
+      description={formatRingOutcome(formatContext, ring, answeredBy)}
       icon={icon}
       testID="recent-ring"
     />

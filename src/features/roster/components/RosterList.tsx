@@ -7,8 +7,8 @@ import { SectionedList } from "../../../components/SectionedList";
 import { useSelector } from "../../../hooks/useSelector";
 import { spacing } from "../../../theme/spacing";
 import { AlarmSummary } from "../../alarms/components/AlarmSummary";
-import { useWording } from "../../alarms/hooks/useWording";
-import { describeAlarm } from "../../alarms/services/wording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
+import { describeAlarm } from "../../alarms/services/alarmText";
 import type { Roster, RosterView } from "../services/roster";
 import { RosterRow } from "./RosterRow";
 import { RosterSummary } from "./RosterSummary";
@@ -20,13 +20,13 @@ interface RosterListProps {
 }
 
 export const RosterList = memo(({ alarm, roster }: RosterListProps) => {
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const groupName = useSelector(
     ({ groups }) => groups[alarm.groupId ?? ""]?.group.name ?? null,
   );
   const profileId = useSelector(({ profile }) => profile?.id);
   const [selectedView, setSelectedView] = useState<RosterView>();
-  const { t } = wording;
+  const { t } = formatContext;
 
   const hasBothViews = roster.next.length > 0 && roster.last.length > 0;
   const view = hasBothViews && selectedView ? selectedView : roster.defaultView;
@@ -48,7 +48,7 @@ export const RosterList = memo(({ alarm, roster }: RosterListProps) => {
         <View style={styles.header}>
           <View style={styles.alarm}>
             <AlarmSummary
-              description={describeAlarm(wording, alarm)}
+              description={describeAlarm(formatContext, alarm)}
               label={alarm.label}
               groupName={groupName}
             />

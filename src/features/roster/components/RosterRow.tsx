@@ -6,7 +6,7 @@ import { Text } from "react-native-paper";
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { QuietText } from "../../../components/QuietText";
 import { spacing } from "../../../theme/spacing";
-import { useWording } from "../../alarms/hooks/useWording";
+import { useFormatContext } from "../../alarms/hooks/useFormatContext";
 import type { RosterEntry } from "../services/entry";
 import { formatEntryDetails } from "../services/formatRoster";
 import type { RosterView } from "../services/roster";
@@ -21,11 +21,11 @@ interface RosterRowProps {
 // Each response rebuilds every `entry`, so the props are compared by value.
 export const RosterRow = memo(
   ({ entry, view, isOwnProfile }: RosterRowProps) => {
-    const wording = useWording();
-    const { t } = wording;
+    const formatContext = useFormatContext();
+    const { t } = formatContext;
     const { member, status } = entry;
     const name = member.displayName;
-    const details = formatEntryDetails(wording, entry, view);
+    const details = formatEntryDetails(formatContext, entry, view);
     return (
       <View accessible style={styles.row} testID="roster-member">
         <MemberAvatar member={member} />

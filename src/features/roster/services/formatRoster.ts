@@ -4,8 +4,8 @@ import { offsetAt } from "../../../core/time/zones";
 import {
   describeInstant,
   describeNames,
-  type Wording,
-} from "../../alarms/services/wording";
+  type FormatContext,
+} from "../../alarms/services/alarmText";
 import { isConfirmed, type MemberStatus, type RosterEntry } from "./entry";
 import type { RosterView } from "./roster";
 
@@ -35,13 +35,13 @@ export function formatStatusNames(
 }
 
 function formatEntryTime(
-  wording: Wording,
+  formatContext: FormatContext,
   { member, status, at }: RosterEntry,
   view: RosterView,
 ): string {
   if (at === undefined) return "";
-  const { t, zone } = wording;
-  const time = describeInstant(wording, at);
+  const { t, zone } = formatContext;
+  const time = describeInstant(formatContext, at);
   if (view === "last")
     return offsetAt(at, member.zone) === offsetAt(at, zone)
       ? time
@@ -53,12 +53,13 @@ function formatEntryTime(
 
 /** The reason and the time of an entry, each on its own line. */
 export function formatEntryDetails(
-  wording: Wording,
+  formatContext: FormatContext,
   entry: RosterEntry,
   view: RosterView,
 ): string {
-  const reason = entry.reason && wording.t(`roster.reason.${entry.reason}`);
-  return [reason, formatEntryTime(wording, entry, view)]
+  const reason =
+    entry.reason && formatContext.t(`roster.reason.${entry.reason}`);
+  return [reason, formatEntryTime(formatContext, entry, view)]
     .filter(Boolean)
     .join("\n");
 }

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { Row } from "../../../../components/Row";
-import { useWording } from "../../hooks/useWording";
-import { describeDate } from "../../services/wording";
+import { useFormatContext } from "../../hooks/useFormatContext";
+import { describeDate } from "../../services/alarmText";
 import { DatePicker } from "./DatePicker";
 
 interface DateRowProps {
@@ -23,14 +23,14 @@ export function DateRow({
   onChange,
   ...rowProps
 }: DateRowProps) {
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const [isPickerOpen, setPickerOpen] = useState(false);
   return (
     <>
       <Row
         {...rowProps}
         icon="calendar-outline"
-        description={describeDate({ ...wording, zone }, value)}
+        description={describeDate({ ...formatContext, zone }, value)}
         onPress={() => setPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -9,7 +9,8 @@ import { localTime } from "../../../../core/time/zones";
 import { useCore } from "../../../../hooks/useCore";
 import { useAttempt, useTask } from "../../../../hooks/useFeedback";
 import { useSelector } from "../../../../hooks/useSelector";
-import { useWording } from "../../hooks/useWording";
+import { useFormatContext } from "../../hooks/useFormatContext";
+import { describeInstant } from "../../services/alarmText";
 import {
   type ExceptionScope,
   getRingToSkip,
@@ -17,7 +18,6 @@ import {
   skipNextRing,
 } from "../../services/exceptions";
 import type { AlarmStatus } from "../../services/status";
-import { describeInstant } from "../../services/wording";
 import { ExceptionLines } from "../ExceptionLines";
 import { DatePicker } from "./DatePicker";
 
@@ -30,19 +30,19 @@ interface ExceptionRowProps {
 
 function SkipRow({ alarm, scope }: ExceptionRowProps) {
   const core = useCore();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const { run } = useTask();
   const ring = useSelector((state) =>
-    getRingToSkip(state, alarm, scope, wording.now),
+    getRingToSkip(state, alarm, scope, formatContext.now),
   );
   if (!ring) return null;
   return (
     <Row
       icon="debug-step-over"
-      title={wording.t(
+      title={formatContext.t(
         `alarms.exception.skipAction.${alarm.groupId ? scope : "personal"}`,
       )}
-      description={describeInstant(wording, ring.dueAt)}
+      description={describeInstant(formatContext, ring.dueAt)}
       onPress={() => run(() => skipNextRing(core, alarm, scope))}
       testID={`skip-${scope}`}
     />
@@ -52,7 +52,7 @@ function SkipRow({ alarm, scope }: ExceptionRowProps) {
 function PauseRow({ alarm, scope }: ExceptionRowProps) {
   const core = useCore();
   const attempt = useAttempt();
-  const { t, now, zone } = useWording();
+  const { t, now, zone } = useFormatContext();
   const [isPickerOpen, setPickerOpen] = useState(false);
   const today = localTime(now, zone).date;
   return (
@@ -83,7 +83,7 @@ function PauseRow({ alarm, scope }: ExceptionRowProps) {
 
 /** Skips and pauses of a stored repeating alarm. They are saved immediately, independently of the form. */
 export function ExceptionSection({ status }: { status: AlarmStatus }) {
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const { alarm } = status;
   const scopes: ExceptionScope[] = [];
   if (status.isSwitchedOn && !status.inactiveReason) scopes.push("me");
@@ -93,8 +93,8 @@ export function ExceptionSection({ status }: { status: AlarmStatus }) {
 
   return (
     <Section
-      title={wording.t("alarms.exception.title")}
-      note={wording.t("alarms.exception.note")}
+      title={formatContext.t("alarms.exception.title")}
+      note={formatContext.t("alarms.exception.note")}
     >
       {scopes.map((scope) => (
         <SkipRow key={scope} alarm={alarm} scope={scope} />
@@ -102,7 +102,7 @@ export function ExceptionSection({ status }: { status: AlarmStatus }) {
       {scopes.map((scope) => (
         <PauseRow key={scope} alarm={alarm} scope={scope} />
       ))}
-      <ExceptionLines wording={wording} status={status} />
+      <ExceptionLines formatContext={formatContext} status={status} />
     </Section>
   );
 }

@@ -7,7 +7,7 @@ import { useSelector } from "../../../../hooks/useSelector";
 import { GroupRow } from "../../../groups/components/GroupRow";
 import { ZoneRow } from "../../../worldClock/components/ZoneRow";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
-import { useWording } from "../../hooks/useWording";
+import { useFormatContext } from "../../hooks/useFormatContext";
 import { moveDraftToGroup } from "../../services/draft";
 
 const zoneModes = ["local", "group"] as const;
@@ -15,7 +15,7 @@ const responseModes = ["individual", "together"] as const;
 
 /** Renders nothing for a personal alarm when the user may edit in no group. */
 export function GroupSection({ draft, onChange, disabled }: DraftFieldProps) {
-  const { t, format, zone } = useWording();
+  const { t, format, zone } = useFormatContext();
   const hasEditableGroup = useSelector((state) =>
     Object.keys(state.groups).some((groupId) => mayEditIn(state, groupId)),
   );

@@ -8,7 +8,7 @@ import { Section } from "../../../../components/Section";
 import { useSelector } from "../../../../hooks/useSelector";
 import { spacing } from "../../../../theme/spacing";
 import { zoneLabel } from "../../../worldClock/services/zoneLabel";
-import { useWording } from "../../hooks/useWording";
+import { useFormatContext } from "../../hooks/useFormatContext";
 import { selectMembers } from "../../services/members";
 import { getMemberTimes } from "../../services/memberTimes";
 import { StatusLine } from "../StatusLine";
@@ -20,7 +20,7 @@ interface MemberTimesProps {
 
 /** The alarm's next ring in each member's local time, grouped by zone. */
 export function MemberTimes({ alarm, groupId }: MemberTimesProps) {
-  const { t, format, now } = useWording();
+  const { t, format, now } = useFormatContext();
   const groupMembers = useSelector((state) => selectMembers(state, groupId));
   const memberTimes = getMemberTimes(alarm, groupMembers, now);
   if (memberTimes.length === 0) return null;

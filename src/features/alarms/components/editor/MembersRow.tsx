@@ -11,8 +11,8 @@ import { OptionRow, Row } from "../../../../components/Row";
 import { useSelector } from "../../../../hooks/useSelector";
 import { spacing } from "../../../../theme/spacing";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
+import { describeNames } from "../../services/alarmText";
 import { selectMembers } from "../../services/members";
-import { describeNames } from "../../services/wording";
 
 interface MembersDialogProps {
   members: Member[];

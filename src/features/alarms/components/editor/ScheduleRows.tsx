@@ -5,7 +5,7 @@ import { SliderRow } from "../../../../components/SliderRow";
 import { firstDateAfter } from "../../../../core/time/ringTimes";
 import { localTime } from "../../../../core/time/zones";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
-import { useWording } from "../../hooks/useWording";
+import { useFormatContext } from "../../hooks/useFormatContext";
 import type { DraftOptions } from "../../services/draft";
 import { DateRow } from "./DateRow";
 
@@ -24,7 +24,7 @@ function getScheduleType({ date, rotation }: DraftOptions): ScheduleType {
 }
 
 export function ScheduleRows({ draft, onChange, disabled }: DraftFieldProps) {
-  const { t, zone: deviceZone, now } = useWording();
+  const { t, zone: deviceZone, now } = useFormatContext();
   const { date, rotation } = draft;
   const zone = alarmZone(draft, deviceZone);
 

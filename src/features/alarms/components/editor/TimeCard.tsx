@@ -18,9 +18,9 @@ import { radius, spacing } from "../../../../theme/spacing";
 import { useColors } from "../../../../theme/theme";
 import { zoneLabel } from "../../../worldClock/services/zoneLabel";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
-import { useWording } from "../../hooks/useWording";
+import { useFormatContext } from "../../hooks/useFormatContext";
+import { describeAlarm, describeWait } from "../../services/alarmText";
 import type { Draft } from "../../services/draft";
-import { describeAlarm, describeWait } from "../../services/wording";
 
 interface TimeCardProps extends DraftFieldProps {
   draft: Draft & AlarmFields;
@@ -31,8 +31,8 @@ interface TimeCardProps extends DraftFieldProps {
 /** Shows the draft's time, schedule and next ring, and opens the time picker. */
 export function TimeCard({ draft, alarm, onChange, disabled }: TimeCardProps) {
   const colors = useColors();
-  const wording = useWording();
-  const { t, format, zone, now } = wording;
+  const formatContext = useFormatContext();
+  const { t, format, zone, now } = formatContext;
   const [isPickerOpen, setPickerOpen] = useState(false);
   const nextRing = useSelector((state) =>
     isFor(draft, state.profile?.id ?? "")
@@ -42,12 +42,15 @@ export function TimeCard({ draft, alarm, onChange, disabled }: TimeCardProps) {
 
   const time = { hour: draft.hour, minute: draft.minute };
   const scheduleZone = alarmZone(draft, zone);
-  const { repeat } = describeAlarm({ ...wording, zone: scheduleZone }, draft);
+  const { repeat } = describeAlarm(
+    { ...formatContext, zone: scheduleZone },
+    draft,
+  );
   const schedule =
     draft.zoneMode === "group"
       ? `${repeat} · ${t("alarms.edit.zoneTime", { zone: zoneLabel(scheduleZone) })}`
       : repeat;
-  const inDeviceZone = describeAlarm(wording, draft, nextRing);
+  const inDeviceZone = describeAlarm(formatContext, draft, nextRing);
   const deviceTime =
     inDeviceZone.day &&
     t("alarms.deviceTime", {
@@ -55,7 +58,7 @@ export function TimeCard({ draft, alarm, onChange, disabled }: TimeCardProps) {
     });
   const countdown =
     nextRing &&
-    t("alarms.ringsIn", { wait: describeWait(wording, nextRing.dueAt) });
+    t("alarms.ringsIn", { wait: describeWait(formatContext, nextRing.dueAt) });
   const accessibleName = [
     t("alarms.edit.time", { time: format.time(time) }),
     schedule,

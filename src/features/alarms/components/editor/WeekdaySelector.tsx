@@ -5,8 +5,8 @@ import { limitedFontScale } from "../../../../theme/fonts";
 import { radius, spacing, touchSize } from "../../../../theme/spacing";
 import { useColors } from "../../../../theme/theme";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
-import { useWording } from "../../hooks/useWording";
-import { listWeekdays } from "../../services/wording";
+import { useFormatContext } from "../../hooks/useFormatContext";
+import { listWeekdays } from "../../services/alarmText";
 
 /** In a narrower window, seven touch targets do not fit in one row. */
 const singleRowWidth = 7 * touchSize + 2 * spacing.md;
@@ -17,7 +17,7 @@ export function WeekdaySelector({
   disabled,
 }: DraftFieldProps) {
   const colors = useColors();
-  const { t, format, firstWeekday } = useWording();
+  const { t, format, firstWeekday } = useFormatContext();
   const isNarrow = useWindowDimensions().width < singleRowWidth;
   const selectedColor = disabled ? colors.onSurfaceVariant : colors.primary;
   const selectedStyle = {

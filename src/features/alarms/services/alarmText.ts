@@ -10,7 +10,7 @@ import type { Slot } from "../../../models/Ledger";
 import { zoneLabel } from "../../worldClock/services/zoneLabel";
 
 /** The language, zone and current instant with which times are formatted. */
-export interface Wording {
+export interface FormatContext {
   t: TFunction;
   format: Format;
   zone: string;
@@ -18,7 +18,7 @@ export interface Wording {
   now: number;
 }
 
-/** An alarm's schedule, converted to `Wording.zone`. */
+/** An alarm's schedule, converted to `FormatContext.zone`. */
 export interface AlarmDescription {
   time: TimeOfDay;
   repeat: string;
@@ -38,7 +38,7 @@ export function listWeekdays(firstWeekday: number): number[] {
 
 /** "Mon–Fri" for three or more consecutive `days`, otherwise a list such as "Mon, Wed". */
 export function describeDays(
-  { t, format, firstWeekday }: Wording,
+  { t, format, firstWeekday }: FormatContext,
   days: readonly number[],
 ): string {
   const includesDay = (day: number) => days.includes((day + 7) % 7);
@@ -64,7 +64,7 @@ export function describeDays(
 
 /** "Tomorrow", "Mon, Jan 11" or "Mon, Jan 10, 2028". */
 export function describeDate(
-  { t, format, zone, now }: Wording,
+  { t, format, zone, now }: FormatContext,
   date: string,
 ): string {
   const dayOffset = daysBetween(localTime(now, zone).date, date);
@@ -81,20 +81,26 @@ export function describeDate(
 }
 
 /** "Tomorrow 07:00", "Sun 23:00" or "Mon, Jan 25, 07:00". */
-export function describeInstant(wording: Wording, instant: number): string {
-  const { t, format, zone, now } = wording;
+export function describeInstant(
+  formatContext: FormatContext,
+  instant: number,
+): string {
+  const { t, format, zone, now } = formatContext;
   const local = localTime(instant, zone);
   const dayOffset = daysBetween(localTime(now, zone).date, local.date);
   const day =
     dayOffset > 1 && dayOffset < 7
       ? format.weekday(local.weekday)
-      : describeDate(wording, local.date);
+      : describeDate(formatContext, local.date);
   const separator = dayOffset < -1 || dayOffset >= 7 ? t("alarms.comma") : " ";
   return day + separator + format.time(local);
 }
 
 /** The time until `dueAt`, rounded up to a minute: "7 h 20 min", or "21 hours" for hours or minutes alone. */
-export function describeWait({ format, now }: Wording, dueAt: number): string {
+export function describeWait(
+  { format, now }: FormatContext,
+  dueAt: number,
+): string {
   const minutes = Math.max(1, Math.ceil((dueAt - now) / minuteMs));
   const isSingleUnit =
     minutes < 60 || (minutes % 60 === 0 && minutes < 24 * 60);
@@ -118,11 +124,16 @@ export function describeNames(
 
 /** When `next` is null, the description uses the ring that the alarm would have if it were on. */
 export function describeAlarm(
-  wording: Wording,
+  formatContext: FormatContext,
   alarm: AlarmFields,
-  next: Slot | null = ringsIn(alarm, wording.zone, wording.now, 1)[0] ?? null,
+  next: Slot | null = ringsIn(
+    alarm,
+    formatContext.zone,
+    formatContext.now,
+    1,
+  )[0] ?? null,
 ): AlarmDescription {
-  const { t, format, zone, now } = wording;
+  const { t, format, zone, now } = formatContext;
   const scheduleZone = alarmZone(alarm, zone);
   const date =
     alarm.date ??
@@ -133,13 +144,13 @@ export function describeAlarm(
 
   function describeRepeat() {
     const { rotation, repeatDays } = alarm;
-    if (alarm.date) return describeDate(wording, local.date);
+    if (alarm.date) return describeDate(formatContext, local.date);
     if (rotation) return t("alarms.repeat.shifts", rotation);
     if (next && repeatDays.length === 0)
-      return describeDate(wording, local.date);
+      return describeDate(formatContext, local.date);
     const dayOffset = daysBetween(date, local.date);
     return describeDays(
-      wording,
+      formatContext,
       repeatDays.map((day) => (day + dayOffset + 7) % 7),
     );
   }
@@ -147,7 +158,9 @@ export function describeAlarm(
   const repeat = describeRepeat();
   const nextRing =
     alarm.rotation && next
-      ? t("alarms.status.nextRing", { when: describeDate(wording, local.date) })
+      ? t("alarms.status.nextRing", {
+          when: describeDate(formatContext, local.date),
+        })
       : null;
   if (local.offset === localTime(dueAt, scheduleZone).offset)
     return {

@@ -4,11 +4,11 @@ import {
   describeDays,
   describeInstant,
   describeWait,
-} from "../../../src/features/alarms/services/wording";
+} from "../../../src/features/alarms/services/alarmText";
 
 const now = Date.parse("2027-01-11T06:00+01:00");
 
-function createWording(locale = "en") {
+function createFormatContext(locale = "en") {
   const { t } = createI18n(locale);
   return {
     t,
@@ -29,7 +29,7 @@ test.each([
 ])(
   "in %s the weekdays %j are described as %s",
   (locale, days, expectedText) => {
-    expect(describeDays(createWording(locale), days)).toBe(expectedText);
+    expect(describeDays(createFormatContext(locale), days)).toBe(expectedText);
   },
 );
 
@@ -39,7 +39,7 @@ test.each([
   [26_400, "7 h 20 min"],
   [90_000, "1 d 1 h"],
 ])("a wait of %i seconds is described as %s", (seconds, expectedText) => {
-  expect(describeWait(createWording(), now + seconds * 1000)).toBe(
+  expect(describeWait(createFormatContext(), now + seconds * 1000)).toBe(
     expectedText,
   );
 });
@@ -51,7 +51,7 @@ test.each([
   ["2027-01-18T07:00+01:00", "Mon, Jan 18, 07:00"],
   ["2028-01-10T07:00+01:00", "Mon, Jan 10, 2028, 07:00"],
 ])("the instant %s is described as %s", (instant, expectedText) => {
-  expect(describeInstant(createWording(), Date.parse(instant))).toBe(
+  expect(describeInstant(createFormatContext(), Date.parse(instant))).toBe(
     expectedText,
   );
 });

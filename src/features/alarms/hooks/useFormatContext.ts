@@ -5,10 +5,10 @@ import { useCore } from "../../../hooks/useCore";
 import { useFormat } from "../../../hooks/useFormat";
 import { useNow } from "../../../hooks/useNow";
 import { useSelector } from "../../../hooks/useSelector";
-import type { Wording } from "../services/wording";
+import type { FormatContext } from "../services/alarmText";
 
 /** Re-renders the caller every minute, which updates `now` for relative texts such as "Tomorrow". */
-export function useWording(): Wording {
+export function useFormatContext(): FormatContext {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(useCore().time.wall, { everyMs: minuteMs });
