@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
+import { formatZoneLabel } from "../../src/features/worldClock/services/formatZoneLabel";
 import { normalizeSearchText } from "../../src/features/worldClock/services/normalizeSearchText";
-import { zoneLabel } from "../../src/features/worldClock/services/zoneLabel";
 import { type GeoNamesCity, readGeoNames } from "./geoNames";
 import {
   getCountryNames,
@@ -40,7 +40,7 @@ function removeDuplicates(
 
 function createZoneEntry(zone: string, countryCode = ""): GeoNamesCity {
   return {
-    name: zoneLabel(zone),
+    name: formatZoneLabel(zone),
     alternateNames: [],
     isCapital: false,
     countryCode,

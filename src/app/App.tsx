@@ -5,8 +5,8 @@ import type { Core } from "../core/core";
 import { RingingCover } from "../features/ringing/components/RingingCover";
 import { useSelector } from "../hooks/useSelector";
 import { RootNavigator } from "../navigation/RootNavigator";
+import { AppProvider } from "./AppProvider";
 import { QuestionHost, ToastHost } from "./Feedback";
-import { Providers } from "./Providers";
 
 function Screens() {
   if (useSelector((state) => state.live.storage === "loading")) return null;
@@ -24,10 +24,10 @@ function Screens() {
 
 export function App({ core }: { core: Core }) {
   return (
-    <Providers core={core}>
+    <AppProvider core={core}>
       <RingingCover>
         <Screens />
       </RingingCover>
-    </Providers>
+    </AppProvider>
   );
 }

@@ -1,12 +1,12 @@
 import type { Core } from "../core/core";
 import { RingingCover } from "../features/ringing/components/RingingCover";
-import { Providers } from "./Providers";
+import { AppProvider } from "./AppProvider";
 
 /** All that Android shows over the lock screen. Nothing here leads to the rest of the app. */
 export function LockScreenApp({ core }: { core: Core }) {
   return (
-    <Providers core={core}>
+    <AppProvider core={core}>
       <RingingCover />
-    </Providers>
+    </AppProvider>
   );
 }

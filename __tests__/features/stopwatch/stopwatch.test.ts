@@ -1,6 +1,6 @@
 import {
   computeLaps,
-  formatStopwatchTime,
+  formatElapsedTime,
 } from "../../../src/features/stopwatch/services/laps";
 import {
   getElapsedMs,
@@ -129,6 +129,6 @@ test.each([
   [59_999, "00:59.99"],
   [3_600_000, "1:00:00.00"],
   [360_061_050, "100:01:01.05"],
-])("formatStopwatchTime(%d) is %s", (durationMs, expected) => {
-  expect(formatStopwatchTime(durationMs)).toBe(expected);
+])("formatElapsedTime(%d) is %s", (durationMs, expected) => {
+  expect(formatElapsedTime(durationMs)).toBe(expected);
 });

@@ -10,7 +10,7 @@ import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import type { ScreenProps } from "../../../models/routes";
-import { AlarmGone } from "../components/AlarmGone";
+import { AlarmNotFound } from "../components/AlarmNotFound";
 import { ExceptionSection } from "../components/editor/ExceptionSection";
 import { GroupSection } from "../components/editor/GroupSection";
 import { MemberTimes } from "../components/editor/MemberTimes";
@@ -57,7 +57,7 @@ function AlarmEditor({ route }: ScreenProps<"AlarmEdit">) {
   const title = t(
     route.params?.alarmId ? "alarms.edit.title" : "alarms.edit.newTitle",
   );
-  if (form.isDeleted) return <AlarmGone title={title} />;
+  if (form.isDeleted) return <AlarmNotFound title={title} />;
 
   return (
     <Screen

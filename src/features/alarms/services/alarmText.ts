@@ -7,7 +7,7 @@ import type { Format, TimeOfDay } from "../../../core/time/format";
 import { datedRings, firstDateAfter } from "../../../core/time/ringTimes";
 import { instantOf, localTime } from "../../../core/time/zones";
 import type { Slot } from "../../../models/Ledger";
-import { zoneLabel } from "../../worldClock/services/zoneLabel";
+import { formatZoneLabel } from "../../worldClock/services/formatZoneLabel";
 
 /** The language, zone and current instant with which times are formatted. */
 export interface FormatContext {
@@ -175,6 +175,6 @@ export function describeAlarm(
     repeat,
     nextRing,
     day: format.weekday(local.weekday),
-    origin: `${format.weekday(weekdayOf(date))} ${format.time(alarm)} ${zoneLabel(scheduleZone)}`,
+    origin: `${format.weekday(weekdayOf(date))} ${format.time(alarm)} ${formatZoneLabel(scheduleZone)}`,
   };
 }

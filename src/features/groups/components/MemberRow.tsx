@@ -9,7 +9,7 @@ import { localTime } from "../../../core/time/zones";
 import { useSelector } from "../../../hooks/useSelector";
 import { useColors } from "../../../theme/theme";
 import { useFormatContext } from "../../alarms/hooks/useFormatContext";
-import { zoneLabel } from "../../worldClock/services/zoneLabel";
+import { formatZoneLabel } from "../../worldClock/services/formatZoneLabel";
 import { MemberDialog } from "./MemberDialog";
 
 interface MemberRowProps {
@@ -31,7 +31,7 @@ export function MemberRow({ group, member }: MemberRowProps) {
       <Row
         icon={<MemberAvatar member={member} />}
         title={id === me ? t("groups.member.you", { name }) : name}
-        description={`${t(`groups.roles.${role}`)} · ${zoneLabel(zone)} ${format.time(localTime(now, zone))}`}
+        description={`${t(`groups.roles.${role}`)} · ${formatZoneLabel(zone)} ${format.time(localTime(now, zone))}`}
         mark={
           mayManage && (
             <Icon

@@ -9,7 +9,7 @@ import {
 } from "../../../core/time/format";
 import { offsetAt } from "../../../core/time/zones";
 import type { State } from "../../../models/State";
-import { zoneLabel } from "../../worldClock/services/zoneLabel";
+import { formatZoneLabel } from "../../worldClock/services/formatZoneLabel";
 
 /** Hebrew, Arabic and their neighbouring blocks, and the bidirectional control characters. */
 const rightToLeftCharacter =
@@ -81,7 +81,7 @@ const buildSentence = memoise(
     const zone = detail.zone ?? deviceZone;
     return offsetAt(at, zone) === offsetAt(at, deviceZone)
       ? sentence
-      : t("groups.events.inZone", { sentence, zone: zoneLabel(zone) });
+      : t("groups.events.inZone", { sentence, zone: formatZoneLabel(zone) });
   },
 );
 

@@ -6,7 +6,7 @@ import { Screen } from "../../../components/Screen";
 import { alarmsOf } from "../../../core/sync/view";
 import { useSelector } from "../../../hooks/useSelector";
 import type { ScreenProps } from "../../../models/routes";
-import { AlarmGone } from "../../alarms/components/AlarmGone";
+import { AlarmNotFound } from "../../alarms/components/AlarmNotFound";
 import { RosterList } from "../components/RosterList";
 import { useRoster } from "../hooks/useRoster";
 
@@ -16,7 +16,7 @@ export function RosterScreen({ route }: ScreenProps<"Roster">) {
   // Responses arrive in a burst at ring time. Deferring lets the list skip the intermediate states.
   const roster = useDeferredValue(useRoster(alarmId));
   const alarm = useSelector((state) => alarmsOf(state)[alarmId]);
-  if (!roster || !alarm) return <AlarmGone title={t("roster.title")} />;
+  if (!roster || !alarm) return <AlarmNotFound title={t("roster.title")} />;
 
   return (
     <Screen

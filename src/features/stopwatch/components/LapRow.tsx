@@ -8,7 +8,7 @@ import { QuietText } from "../../../components/QuietText";
 import { radius, spacing, touchSize } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { hundredthsIntervalMs, useElapsedMs } from "../hooks/useElapsedMs";
-import { formatLap, formatStopwatchTime, type Lap } from "../services/laps";
+import { formatElapsedTime, formatLap, type Lap } from "../services/laps";
 
 const fontSize = 17;
 
@@ -47,7 +47,7 @@ function LapTimes({
         style={styles.timeCell}
         testID="lap-split"
       >
-        {formatStopwatchTime(splitMs)}
+        {formatElapsedTime(splitMs)}
       </Digits>
       <Digits
         size={fontSize}
@@ -55,7 +55,7 @@ function LapTimes({
         style={styles.timeCell}
         testID="lap-total"
       >
-        {formatStopwatchTime(totalMs)}
+        {formatElapsedTime(totalMs)}
       </Digits>
     </>
   );

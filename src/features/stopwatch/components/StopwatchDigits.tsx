@@ -5,7 +5,7 @@ import { Digits } from "../../../components/Digits";
 import { useFormat } from "../../../hooks/useFormat";
 import { useColors } from "../../../theme/theme";
 import { hundredthsIntervalMs, useElapsedMs } from "../hooks/useElapsedMs";
-import { formatStopwatchTime } from "../services/laps";
+import { formatElapsedTime } from "../services/laps";
 
 const maximumFontSize = 72;
 const fractionScale = 0.55;
@@ -23,7 +23,7 @@ export function StopwatchDigits({ width }: { width: number }) {
     [format, elapsedSec],
   );
 
-  const text = formatStopwatchTime(elapsedMs);
+  const text = formatElapsedTime(elapsedMs);
   const wholeSeconds = text.slice(0, -3);
   const fraction = text.slice(-3);
   const widthEm =

@@ -11,7 +11,7 @@ export interface Lap {
 }
 
 /** Truncates to the displayed precision, so that the displayed splits add up to the displayed total. */
-export function truncateToHundredths(durationMs: number): number {
+function truncateToHundredths(durationMs: number): number {
   return durationMs - (durationMs % 10);
 }
 
@@ -38,7 +38,7 @@ export function computeLaps(totalsMs: number[]): Lap[] {
 }
 
 /** Returns "04:05.06", or "1:04:05.06" from one hour. */
-export function formatStopwatchTime(durationMs: number): string {
+export function formatElapsedTime(durationMs: number): string {
   const wholeSeconds = formatDigits(Math.floor(durationMs / 1000)).padStart(
     5,
     "0",
@@ -53,8 +53,8 @@ export function formatLap(
 ): string {
   const summary = t("stopwatch.lapSummary", {
     number,
-    split: formatStopwatchTime(splitMs),
-    total: formatStopwatchTime(totalMs),
+    split: formatElapsedTime(splitMs),
+    total: formatElapsedTime(totalMs),
   });
   return rank ? `${summary} (${t(`stopwatch.ranks.${rank}`)})` : summary;
 }
@@ -66,7 +66,7 @@ export function formatLapReport(
   laps: Lap[],
 ): string {
   const heading = t("stopwatch.reportHeading", {
-    time: formatStopwatchTime(elapsedMs),
+    time: formatElapsedTime(elapsedMs),
   });
   return [heading, ...laps.map((lap) => formatLap(t, lap))].join("\n");
 }

@@ -3,7 +3,7 @@ import { maintainNotifications } from "../../../core/maintainNotifications";
 import type { LocalNotification } from "../../../core/platform/notifications";
 import { tabLink } from "../../../models/routes";
 import type { Stopwatch } from "../../../models/Stopwatch";
-import { formatStopwatchTime } from "./laps";
+import { formatElapsedTime } from "./laps";
 import {
   getStopwatchStatus,
   recordLap,
@@ -34,7 +34,7 @@ function buildNotification(
     return {
       ...common,
       body: t("stopwatch.stoppedAt", {
-        time: formatStopwatchTime(accumulatedMs),
+        time: formatElapsedTime(accumulatedMs),
       }),
       // A notification cannot offer undo, so it offers Reset only if no laps would be lost.
       buttons:

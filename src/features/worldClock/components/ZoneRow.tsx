@@ -7,8 +7,8 @@ import { Row } from "../../../components/Row";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt } from "../../../hooks/useFeedback";
 import type { City } from "../services/cities";
+import { formatZoneLabel } from "../services/formatZoneLabel";
 import { requireKnownZone } from "../services/worldClocks";
-import { zoneLabel } from "../services/zoneLabel";
 import { CitySearch } from "./CitySearch";
 
 interface ZoneRowProps {
@@ -34,7 +34,7 @@ export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
     <>
       <Row
         title={t("worldClock.zone")}
-        description={zoneLabel(value)}
+        description={formatZoneLabel(value)}
         icon="map-marker-outline"
         onPress={() => setOpen(true)}
         disabled={disabled}

@@ -1,9 +1,9 @@
 import { currentZoneId } from "@social-clock/contract";
 
 import cityList from "./cities.generated.json";
+import { formatZoneLabel } from "./formatZoneLabel";
 import { normalizeSearchText } from "./normalizeSearchText";
 import { parseOffsetQuery } from "./parseOffsetQuery";
-import { zoneLabel } from "./zoneLabel";
 
 // scripts/cities/generate.ts documents the format of `cityList`.
 
@@ -51,9 +51,9 @@ export function getCity(cityIndex: number, locale: string): City {
   };
 }
 
-/** `zoneLabel(zone)` in the language of `locale`, if the list has a city of that name in `zone`. */
+/** `formatZoneLabel(zone)` in the language of `locale`, if the list has a city of that name in `zone`. */
 export function getLocalizedZoneLabel(zone: string, locale: string): string {
-  const label = zoneLabel(zone);
+  const label = formatZoneLabel(zone);
   const cityIndex = cityList.names.findIndex(
     (names, index) =>
       (names === label || names.startsWith(`${label}|`)) &&

@@ -7,7 +7,7 @@ import { QuietText } from "../../../../components/QuietText";
 import { Section } from "../../../../components/Section";
 import { useSelector } from "../../../../hooks/useSelector";
 import { spacing } from "../../../../theme/spacing";
-import { zoneLabel } from "../../../worldClock/services/zoneLabel";
+import { formatZoneLabel } from "../../../worldClock/services/formatZoneLabel";
 import { useFormatContext } from "../../hooks/useFormatContext";
 import { selectMembers } from "../../services/members";
 import { getMemberTimes } from "../../services/memberTimes";
@@ -30,7 +30,7 @@ export function MemberTimes({ alarm, groupId }: MemberTimesProps) {
       <View style={styles.list}>
         {memberTimes.map(({ zone, members, next, isAtNight, shiftedRing }) => (
           <View key={zone} accessible style={styles.zone} testID="member-time">
-            <Text variant="titleMedium">{`${format.weekday(next.weekday)} ${format.time(next)} · ${zoneLabel(zone)}`}</Text>
+            <Text variant="titleMedium">{`${format.weekday(next.weekday)} ${format.time(next)} · ${formatZoneLabel(zone)}`}</Text>
             {isAtNight && (
               <StatusLine
                 icon="weather-night"

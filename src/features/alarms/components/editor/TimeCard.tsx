@@ -16,7 +16,7 @@ import { myChoice } from "../../../../core/ringing/standing";
 import { useSelector } from "../../../../hooks/useSelector";
 import { radius, spacing } from "../../../../theme/spacing";
 import { useColors } from "../../../../theme/theme";
-import { zoneLabel } from "../../../worldClock/services/zoneLabel";
+import { formatZoneLabel } from "../../../worldClock/services/formatZoneLabel";
 import type { DraftFieldProps } from "../../hooks/useAlarmForm";
 import { useFormatContext } from "../../hooks/useFormatContext";
 import { describeAlarm, describeWait } from "../../services/alarmText";
@@ -48,7 +48,7 @@ export function TimeCard({ draft, alarm, onChange, disabled }: TimeCardProps) {
   );
   const schedule =
     draft.zoneMode === "group"
-      ? `${repeat} · ${t("alarms.edit.zoneTime", { zone: zoneLabel(scheduleZone) })}`
+      ? `${repeat} · ${t("alarms.edit.zoneTime", { zone: formatZoneLabel(scheduleZone) })}`
       : repeat;
   const inDeviceZone = describeAlarm(formatContext, draft, nextRing);
   const deviceTime =

@@ -6,7 +6,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 
 /** Replaces a screen whose alarm was deleted while the screen was open. */
-export function AlarmGone({ title }: { title: string }) {
+export function AlarmNotFound({ title }: { title: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -52,12 +52,12 @@ function Themed({ children }: { children: ReactNode }) {
   );
 }
 
-interface ProvidersProps {
+interface AppProviderProps {
   core: Core;
   children: ReactNode;
 }
 
-export function Providers({ core, children }: ProvidersProps) {
+export function AppProvider({ core, children }: AppProviderProps) {
   const { atoms, follow } = useMemo(() => createAtoms(core), [core]);
   useEffect(follow, [follow]);
   return (
