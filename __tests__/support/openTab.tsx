@@ -1,10 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import { createWorld } from "../../dev/phone/world";
 import { tabLink } from "../../src/models/routes";
 import { showApp } from "./screens";
 
-/** Renders a new offline phone on `tab`. `press` and `type` take a testID and wait for the resulting work. */
+/** Renders a new offline phone on `tab`. */
 export async function openTab(
   tab,
   { startTime = undefined, ...phoneData } = {},
@@ -12,16 +10,11 @@ export async function openTab(
   const world = createWorld(startTime);
   const phone = world.addPhone({ airplane: true, ...phoneData });
   phone.open(tabLink(tab));
-  const { settle, advance } = await showApp(world, phone);
+  const app = await showApp(world, phone);
   return {
+    ...app,
     world,
     phone,
-    settle,
-    advance,
-    switchTab: (nextTab) => settle(() => phone.open(tabLink(nextTab))),
-    press: (testId) =>
-      settle(() => fireEvent.press(screen.getByTestId(testId))),
-    type: (testId, text) =>
-      settle(() => fireEvent.changeText(screen.getByTestId(testId), text)),
+    switchTab: (nextTab) => app.settle(() => phone.open(tabLink(nextTab))),
   };
 }

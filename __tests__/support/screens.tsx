@@ -1,4 +1,4 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import type { World, WorldPhone } from "../../dev/phone/world";
@@ -31,6 +31,14 @@ export async function showApp(world: World, phone: WorldPhone, Root = App) {
     /** Does something to the phone or the world, and waits for the screens to follow. */
     settle,
     advance: (ms: number) => settle(() => world.time.advance(ms)),
+    press: (testId: string) =>
+      settle(() => {
+        fireEvent.press(screen.getByTestId(testId));
+      }),
+    enterText: (testId: string, text: string) =>
+      settle(() => {
+        fireEvent.changeText(screen.getByTestId(testId), text);
+      }),
     pickTime: (hour: number, minute: number) =>
       settle(() =>
         screen

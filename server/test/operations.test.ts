@@ -168,8 +168,12 @@ test("the OpenAPI document describes every route of the contract", async () => {
   );
 });
 
-test("the time is the given clock's, and no cache may keep it", async () => {
+test("GET /time returns the time of the injected clock", async () => {
   const reply = await fetch(`${server.url}/time`);
   assert.deepEqual(await reply.json(), { now: server.time });
+});
+
+test("GET /time forbids caching", async () => {
+  const reply = await fetch(`${server.url}/time`);
   assert.equal(reply.headers.get("cache-control"), "no-store");
 });

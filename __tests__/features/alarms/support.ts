@@ -23,13 +23,9 @@ export async function renderPhone(phone) {
     ...app,
     pressElement,
     async pressControls(...testIds) {
-      for (const testId of testIds)
-        await pressElement(screen.getByTestId(testId));
+      for (const testId of testIds) await app.press(testId);
     },
-    enterLabel: (text) =>
-      app.settle(() => {
-        fireEvent.changeText(screen.getByTestId("alarm-label"), text);
-      }),
+    enterLabel: (text) => app.enterText("alarm-label", text),
   };
 }
 

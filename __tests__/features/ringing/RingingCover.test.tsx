@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { BackHandler, Keyboard, Platform } from "react-native";
 
 import { LockScreenApp } from "../../../src/app/LockScreenApp";
@@ -26,9 +26,7 @@ test("the covered screen is hidden from screen readers", async () => {
 test("a covered form keeps its typed text", async () => {
   const app = await renderPhone(await openPhoneWithAlarm());
   await app.press("add-alarm");
-  await app.settle(() =>
-    fireEvent.changeText(screen.getByTestId("alarm-label"), "Dentist"),
-  );
+  await app.enterText("alarm-label", "Dentist");
   await app.advanceTo("06:01");
 
   await app.press("ring-dismiss");

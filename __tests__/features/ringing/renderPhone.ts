@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { until } from "../../core/ringing/scene";
 import { showApp } from "../../support/screens";
@@ -9,8 +9,6 @@ export async function renderPhone(phone, Root?) {
   return {
     ...app,
     advanceTo: (time: string) => app.settle(() => until(phone, time)),
-    press: (testId: string) =>
-      app.settle(() => fireEvent.press(screen.getByTestId(testId))),
   };
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { unlock } from "../../../src/features/profile/services/purchase";
 import { groupLink } from "../../../src/models/routes";
@@ -12,11 +12,7 @@ const uploadTimeMs = 60_000;
 async function cancelUpload() {
   const { scene, anna, groupId, onServer } = await createFamily();
   await unlock(anna.core, "purchase");
-  const { settle, advance } = await showApp(scene, anna);
-  const press = (testId) =>
-    settle(() => {
-      fireEvent.press(screen.getByTestId(testId));
-    });
+  const { settle, advance, press } = await showApp(scene, anna);
   const pickFile = (name) => {
     anna.holder.fileToPick = readAudioFixture(name);
     return press("sound-upload");

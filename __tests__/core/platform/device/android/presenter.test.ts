@@ -1,10 +1,11 @@
-import { events, ringEntry, services } from "../support/adapters";
+import { events, services } from "../support/adapters";
 import { idle, native, pressButton } from "../support/android";
+import { buildRingEntry } from "../support/buildRingEntry";
 import { channels, displayed, nativeNotifee, service } from "../support/nativeNotifee";
 
 const { presenter, background } = services;
-const school = ringEntry("a").alert;
-const tea = ringEntry("b", { title: "Tea" }).alert;
+const school = buildRingEntry("a").alert;
+const tea = buildRingEntry("b", { title: "Tea" }).alert;
 const systemExempted = 1024;
 const specialUse = 2 ** 30;
 

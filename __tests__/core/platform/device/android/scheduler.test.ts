@@ -2,15 +2,16 @@ import "../support/android";
 
 import { AlarmType } from "@notifee/react-native";
 
-import { events, ringEntry, services } from "../support/adapters";
+import { events, services } from "../support/adapters";
 import { fireTrigger, native } from "../support/android";
+import { buildRingEntry } from "../support/buildRingEntry";
 import { displayed, triggers } from "../support/nativeNotifee";
 
 const { scheduler } = services;
 const backstop = native.BackstopAndroid;
 
 test("a ring is an alarm-clock trigger, and the backstop holds it too", async () => {
-  const entry = ringEntry("a");
+  const entry = buildRingEntry("a");
   await scheduler.add(entry);
 
   expect(triggers.get("a").trigger).toMatchObject({
@@ -32,24 +33,24 @@ test("a ring is an alarm-clock trigger, and the backstop holds it too", async ()
 });
 
 test("the backstop offers no snooze for a ring that has none", async () => {
-  await scheduler.add(ringEntry("timer", { buttons: [{ id: "dismiss", title: "Stop" }] }));
+  await scheduler.add(buildRingEntry("timer", { buttons: [{ id: "dismiss", title: "Stop" }] }));
   expect(backstop.arm.mock.lastCall[0].snoozesLeft).toBe(0);
 });
 
 test("a time in the past is refused and arms nothing", async () => {
-  await expect(scheduler.add({ ...ringEntry("a"), at: Date.now() - 1 })).rejects.toThrow("future");
+  await expect(scheduler.add({ ...buildRingEntry("a"), at: Date.now() - 1 })).rejects.toThrow("future");
   expect(backstop.arm).not.toHaveBeenCalled();
 });
 
 test("a removed ring leaves Notifee and the backstop", async () => {
-  await scheduler.add(ringEntry("a"));
+  await scheduler.add(buildRingEntry("a"));
   await scheduler.remove("a");
   expect(await scheduler.list()).toEqual([]);
   expect(backstop.disarm).toHaveBeenCalledWith("a");
 });
 
 test("a fired ring reaches the app whole, and shows nothing until the app decides", async () => {
-  const entry = ringEntry("a");
+  const entry = buildRingEntry("a");
   await scheduler.add(entry);
   await fireTrigger("a");
   expect(events()).toEqual([{ type: "fired", entry }]);
@@ -75,7 +76,7 @@ test("a scheduled notification shows by itself, and outlives its entry", async (
 });
 
 test("a ring snoozed before the first unlock is listed once, at its new time", async () => {
-  const entry = ringEntry("a");
+  const entry = buildRingEntry("a");
   await scheduler.add(entry);
   const at = entry.at + 300_000;
   backstop.snoozed.mockResolvedValueOnce([{ entry: backstop.arm.mock.lastCall[0].entry, at, snoozesLeft: 9 }]);

@@ -1,4 +1,5 @@
-import { buildNotification, buildRingEntry, services } from "./support/adapters";
+import { buildRingEntry } from "../support/buildRingEntry";
+import { buildNotification, services } from "./support/adapters";
 import { alarmKit, nativeAlarmKit, pressSnooze, pressStop } from "./support/nativeAlarmKit";
 import { notificationCenter } from "./support/nativeNotifee";
 

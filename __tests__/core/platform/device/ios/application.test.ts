@@ -1,4 +1,5 @@
-import { buildRingEntry, handleEvent, listEvents, services } from "./support/adapters";
+import { buildRingEntry } from "../support/buildRingEntry";
+import { handleEvent, listEvents, services } from "./support/adapters";
 import { application, emitSystemChange, flushPromises, native } from "./support/ios";
 
 test("a system change emits a changed event", () => {

@@ -1,4 +1,5 @@
-import { buildRingEntry, listEvents, services } from "./support/adapters";
+import { buildRingEntry } from "../support/buildRingEntry";
+import { listEvents, services } from "./support/adapters";
 import { flushPromises, setAppState } from "./support/ios";
 import { alarmKit } from "./support/nativeAlarmKit";
 import {

@@ -6,8 +6,9 @@ import { dirname } from "node:path";
 import { Vibration } from "react-native";
 
 import { deleteOrphanedAlertSounds } from "../../../../../src/core/platform/device/ios/alertSounds";
+import { buildRingEntry } from "../support/buildRingEntry";
 import { players } from "../support/nativeSound";
-import { buildRingEntry, services } from "./support/adapters";
+import { services } from "./support/adapters";
 import { alertSoundDirectory } from "./support/ios";
 import { alarmKit } from "./support/nativeAlarmKit";
 import { audioSession, nativeSoundConverter } from "./support/nativeSound";
