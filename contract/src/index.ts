@@ -7,6 +7,7 @@ export * from "./invitation.ts";
 export * from "./limits.ts";
 export * from "./permissions.ts";
 export * from "./precondition.ts";
+export * from "./purchase.ts";
 export * from "./refusal.ts";
 export * from "./report.ts";
 export * from "./response.ts";

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { ActivityEvent } from "./activity.ts";
-import { Alarm, AlarmFields, Choice, ChoiceFields } from "./alarm.ts";
+import { Alarm, Choice, ChoiceFields } from "./alarm.ts";
 import {
   Counter,
   DisplayName,
@@ -14,18 +14,20 @@ import {
 } from "./fields.ts";
 import { EditPolicy, Group } from "./group.ts";
 import { limits } from "./limits.ts";
+import { Receipt } from "./purchase.ts";
 import { Report, ReportFields } from "./report.ts";
 import { AlarmResponse, ResponseFields } from "./response.ts";
+import {
+  AlarmEdit,
+  CountdownStart,
+  Deletion,
+  PresetEdit,
+  QueryCounter,
+  versioned,
+} from "./routeInputs.ts";
 import { Sound } from "./sound.ts";
 import { Cursor, SyncReply } from "./sync.ts";
-import {
-  Countdown,
-  CountdownAction,
-  CountdownFields,
-  roundsSeconds,
-  TimerFields,
-  TimerPreset,
-} from "./timer.ts";
+import { Countdown, CountdownAction, TimerPreset } from "./timer.ts";
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
@@ -42,86 +44,6 @@ function route<Input extends v.GenericSchema, Output extends v.GenericSchema>(
 const Nothing = v.object({});
 const InGroup = v.object({ groupId: Id });
 const Invitation = v.pipe(v.string(), v.maxLength(1000));
-/** A query string carries numbers as digits. */
-const QueryNumber = v.pipe(
-  v.union([v.number(), v.pipe(v.string(), v.digits())]),
-  v.transform(Number),
-);
-const QueryCounter = v.pipe(QueryNumber, Counter);
-const Deletion = v.object({
-  groupId: Id,
-  id: Id,
-  expectedVersion: QueryCounter,
-  expectedUpdatedAt: v.optional(v.pipe(QueryNumber, Instant)),
-  expectedUpdatedBy: v.optional(Id),
-});
-
-/** `expectedVersion` is 0 for something new. */
-const versioned = { groupId: Id, id: Id, expectedVersion: Counter };
-
-/** The row to save, and its `Precondition`. */
-const editTarget = {
-  ...versioned,
-  expectedUpdatedAt: v.optional(Instant),
-  expectedUpdatedBy: v.optional(Id),
-};
-
-const AlarmEdit = v.pipe(
-  v.object({
-    ...editTarget,
-    ...AlarmFields.entries,
-    groupZone: v.optional(v.nullable(KnownZone), null),
-  }),
-  v.forward(
-    v.check(
-      (alarm) => alarm.zoneMode === "local" || alarm.groupZone !== null,
-      'is needed when zoneMode is "group"',
-    ),
-    ["groupZone"],
-  ),
-  v.forward(
-    v.check(
-      (alarm) =>
-        [alarm.repeatDays.length, alarm.date, alarm.rotation].filter(Boolean)
-          .length <= 1,
-      "only one of repeatDays, date and rotation may be set",
-    ),
-    ["repeatDays"],
-  ),
-);
-
-const spansItsRounds = ({ rounds, durationSec }: TimerFields) =>
-  !rounds || roundsSeconds(rounds) === durationSec;
-const roundsMessage = "must be the length of all the rounds";
-
-const PresetEdit = v.pipe(
-  v.object({ ...editTarget, ...TimerFields.entries }),
-  v.forward(
-    v.check((timer) => spansItsRounds(timer), roundsMessage),
-    ["durationSec"],
-  ),
-);
-
-const CountdownStart = v.pipe(
-  v.object({ groupId: Id, ...CountdownFields.entries }),
-  v.forward(
-    v.check((timer) => spansItsRounds(timer), roundsMessage),
-    ["durationSec"],
-  ),
-);
-
-/** `proof` is Apple's signed transaction or Google's purchase token. */
-export const Receipt = v.object({
-  store: v.picklist(["apple", "google"]),
-  proof: v.pipe(
-    v.string(),
-    v.regex(/^[!-~]{1,32000}$/, "must be the store's receipt"),
-  ),
-});
-export type Receipt = v.InferOutput<typeof Receipt>;
-
-/** The one product, under the same id in both stores. */
-export const supporterProductId = "app.socialclock.supporter";
 
 /**
  * Every JSON call. An input's fields fill the path's parameters; the rest are the query of a GET
