@@ -35,7 +35,7 @@ export async function showApp(world: World, phone: WorldPhone, Root = App) {
       settle(() => {
         fireEvent.press(screen.getByTestId(testId));
       }),
-    enterText: (testId: string, text: string) =>
+    type: (testId: string, text: string) =>
       settle(() => {
         fireEvent.changeText(screen.getByTestId(testId), text);
       }),

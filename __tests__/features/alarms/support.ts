@@ -25,7 +25,7 @@ export async function renderPhone(phone) {
     async pressControls(...testIds) {
       for (const testId of testIds) await app.press(testId);
     },
-    enterLabel: (text) => app.enterText("alarm-label", text),
+    enterLabel: (text) => app.type("alarm-label", text),
   };
 }
 

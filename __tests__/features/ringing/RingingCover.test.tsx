@@ -26,7 +26,7 @@ test("the covered screen is hidden from screen readers", async () => {
 test("a covered form keeps its typed text", async () => {
   const app = await renderPhone(await openPhoneWithAlarm());
   await app.press("add-alarm");
-  await app.enterText("alarm-label", "Dentist");
+  await app.type("alarm-label", "Dentist");
   await app.advanceTo("06:01");
 
   await app.press("ring-dismiss");

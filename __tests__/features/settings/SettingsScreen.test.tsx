@@ -93,9 +93,9 @@ test.each([
 ])(
   "the display name %j is rejected and stays in the field",
   async (name, expectedMessage) => {
-    const { press, enterText } = await openSettings();
+    const { press, type } = await openSettings();
     await press("profile-name");
-    await enterText("display-name-field", name);
+    await type("display-name-field", name);
     await press("display-name-save");
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByTestId("display-name-field").props.value).toBe(name);

@@ -127,9 +127,9 @@ describe("the editor", () => {
   ])(
     "rejects %s = %s and keeps the input",
     async (testId, text, expectedMessage) => {
-      const { phone, press, enterText } = await openEditor();
-      await enterText("timer-work-seconds", "30");
-      await enterText(testId, text);
+      const { phone, press, type } = await openEditor();
+      await type("timer-work-seconds", "30");
+      await type(testId, text);
       await press("timer-save");
 
       expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
@@ -139,9 +139,9 @@ describe("the editor", () => {
   );
 
   test("rejects rounds that total 24 hours or more", async () => {
-    const { press, enterText } = await openEditor();
+    const { press, type } = await openEditor();
     await press("timer-rounds");
-    await enterText("timer-work-hours", "6");
+    await type("timer-work-hours", "6");
     await press("timer-save");
     expect(screen.getByRole("alert")).toHaveTextContent(
       /rounds take 24 hours or more/,
@@ -149,15 +149,15 @@ describe("the editor", () => {
   });
 
   test("accepts full-width digits and minutes over 59", async () => {
-    const { press, enterText } = await openEditor();
-    await enterText("timer-work-minutes", "９０");
+    const { press, type } = await openEditor();
+    await type("timer-work-minutes", "９０");
     await press("timer-save");
     expect(screen.getByTestId("preset")).toHaveTextContent(/1 h 30 min timer/);
   });
 
   test("asks before discarding changes", async () => {
-    const { press, enterText } = await openEditor();
-    await enterText("timer-label", "Tea");
+    const { press, type } = await openEditor();
+    await type("timer-label", "Tea");
     await press("back");
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });

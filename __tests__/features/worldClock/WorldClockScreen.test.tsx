@@ -7,7 +7,7 @@ import { countRenders } from "../../support/renderCounts";
 
 async function addCity({ press, type, settle }, query) {
   await press("city-add");
-  await enterText("city-query", query);
+  await type("city-query", query);
   await settle(() => fireEvent.press(screen.getAllByTestId("city-result")[0]));
 }
 
@@ -60,9 +60,9 @@ test("only the time re-renders, once per minute", async () => {
 });
 
 test("results with the same name show their states", async () => {
-  const { press, enterText } = await openTab("WorldClock");
+  const { press, type } = await openTab("WorldClock");
   await press("city-add");
-  await enterText("city-query", "Springfield");
+  await type("city-query", "Springfield");
   const [first, second] = screen.getAllByTestId("city-result");
   expect(first).toHaveTextContent(/Missouri/);
   expect(second).toHaveTextContent(/Massachusetts/);
