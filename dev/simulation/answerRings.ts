@@ -27,7 +27,7 @@ export function answerRings(
   let handledRingCount = 0;
   let isStopped = false;
 
-  const schedule = (delayMs: number, callback: () => void) =>
+  const scheduleUserAction = (delayMs: number, callback: () => void) =>
     time.after(delayMs, () => isStopped || callback());
 
   function recordPress(target: string, action: RingAction) {
@@ -36,7 +36,7 @@ export function answerRings(
     if (random.nextBoolean(4))
       injector.boundariesUntilDeath = random.nextInteger(0, 40);
     if (action === "snooze" && random.nextBoolean(10))
-      schedule(30_000, () => dismissSnooze(target));
+      scheduleUserAction(30_000, () => dismissSnooze(target));
   }
 
   function pressButton(target: string, action: RingAction) {
@@ -72,20 +72,20 @@ export function answerRings(
     if (!phone.app.canRun() || random.nextBoolean(85))
       return pressButton(target, action);
     participant.openApp(5000);
-    schedule(700, () => answerInApp(target, action));
+    scheduleUserAction(700, () => answerInApp(target, action));
   }
 
   function scheduleReaction({ alert: { target } }: Ring) {
     if (pendingTargets.has(target)) return;
     pendingTargets.add(target);
     if (random.nextBoolean(94)) {
-      schedule(
+      scheduleUserAction(
         random.nextInteger(1000, random.nextBoolean(70) ? 5000 : 20_000),
         () => answerRing(target),
       );
     } else {
       count("answer: none");
-      schedule(ringTimeoutMs, () => pendingTargets.delete(target));
+      scheduleUserAction(ringTimeoutMs, () => pendingTargets.delete(target));
     }
   }
 

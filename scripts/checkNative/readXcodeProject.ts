@@ -49,11 +49,12 @@ export function readXcodeProject(file: SourceFile): XcodeProject {
   const getObjects = (ids: string[] = []) => ids.map(getObject);
 
   const filePaths = new Map<ProjectObject, string>();
-  function collectPaths(object: ProjectObject, parentPath: string) {
+  function indexObjectPaths(object: ProjectObject, parentPath: string) {
     if (object.sourceTree !== "<group>" || object.path === "Pods") return;
     const path = posix.join(parentPath, object.path ?? "");
     if (!object.children) filePaths.set(object, path);
-    for (const child of getObjects(object.children)) collectPaths(child, path);
+    for (const child of getObjects(object.children))
+      indexObjectPaths(child, path);
   }
 
   function readTarget(target: ProjectObject): XcodeTarget {
@@ -71,7 +72,7 @@ export function readXcodeProject(file: SourceFile): XcodeProject {
   }
 
   const { mainGroup, targets, knownRegions = [] } = getObject(rootObject);
-  collectPaths(getObject(mainGroup), "ios");
+  indexObjectPaths(getObject(mainGroup), "ios");
   return {
     paths: [...filePaths.values()],
     targets: getObjects(targets).map(readTarget),

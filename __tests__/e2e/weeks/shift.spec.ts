@@ -40,10 +40,10 @@ test("week: shift", async ({ stage }) => {
   await test.step("the card names the members who are not up", async () => {
     await stage.jumpTo("2027-01-11T07:05+01:00");
     // The first two members send no response.
-    const [, , snoozed, ...punctual] = crewA;
+    const [, , snoozed, ...onTimeMembers] = crewA;
     await postResponse(snoozed, alarmA, "snoozed");
     await Promise.all(
-      punctual.map((member) => postResponse(member, alarmA, "up")),
+      onTimeMembers.map((member) => postResponse(member, alarmA, "up")),
     );
     await expect(getAlarmRow(lead, "Crew A")).toContainText(
       /12 of 15 up.*Not heard from: Amira Adler, Ben Adler.*Snoozed: Chloé Adler/,

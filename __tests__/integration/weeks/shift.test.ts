@@ -26,9 +26,9 @@ test("week: shift", async (t) => {
     crewB.push(await addPhone(`B${number}`));
   }
   const [lead, ...members] = [...crewA, ...crewB];
-  const [unanswered, poweredOff, snoozed, dismissed, skipped, ...punctual] =
+  const [unanswered, poweredOff, snoozed, dismissed, skipped, ...onTimePhones] =
     crewB;
-  const [unpermitted] = punctual;
+  const [unpermitted] = onTimePhones;
 
   const group = await createGroup(lead, "Plant 2", "admins");
   for (const phone of members) await acceptInvitation(phone, group);
@@ -144,7 +144,7 @@ test("week: shift", async (t) => {
           "2027-01-16T04:00Z",
         ],
       });
-    for (const phone of [dismissed, ...punctual])
+    for (const phone of [dismissed, ...onTimePhones])
       assertCrewBRings(phone, ["2027-01-13T04:00Z"]);
     assertCrewBRings(poweredOff, []);
     assertCrewBRings(skipped, []);

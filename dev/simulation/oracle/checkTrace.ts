@@ -1,6 +1,6 @@
 import { listDates } from "./calendar";
 import { checkClocks } from "./checks/clocks";
-import { checkLateRings, checkOnTimeRings } from "./checks/owedRings";
+import { checkLateRings, checkOnTimeRings } from "./checks/missingRings";
 import { checkPersonalEdits } from "./checks/personalEdits";
 import { checkRingEnds } from "./checks/ringEnds";
 import { checkArmedReports, checkRosters } from "./checks/roster";

@@ -60,12 +60,12 @@ export const timingArbitrary = fc.record({
   ),
 });
 
-type Generated<Arbitrary> =
+type GeneratedValue<Arbitrary> =
   Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 export function resolveTime(
   { time, store }: Core,
-  params: Generated<typeof timeArbitrary>,
+  params: GeneratedValue<typeof timeArbitrary>,
   pinnedZone: string | null,
 ): Pick<Draft, "hour" | "minute"> {
   if ("hour" in params) return params;
@@ -78,7 +78,7 @@ export function resolveTime(
 }
 
 function resolveRecurrence(
-  params: Generated<typeof recurrenceArbitrary>,
+  params: GeneratedValue<typeof recurrenceArbitrary>,
   today: string,
 ): Pick<Draft, "repeatDays" | "date" | "rotation"> {
   if ("repeatDays" in params)
@@ -96,7 +96,7 @@ function resolveRecurrence(
 /** The editor's fields for `params`, relative to the phone's current time. */
 export function resolveTiming(
   core: Core,
-  params: Generated<typeof timingArbitrary>,
+  params: GeneratedValue<typeof timingArbitrary>,
 ): Partial<Draft> {
   const { time, recurrence, pinnedZone } = params;
   const today = localTime(

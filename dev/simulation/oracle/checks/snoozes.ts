@@ -6,7 +6,7 @@ import {
   hasUnobservedClockChange,
 } from "../frame";
 import { minuteMs, onTimeToleranceMs, ringTimeoutMs } from "../tolerances";
-import { getDeadline } from "./owedRings";
+import { getDeadline } from "./missingRings";
 
 interface Snooze {
   description: string;
@@ -61,7 +61,7 @@ function checkSnooze(
   const expectedAt = earliestAt + Math.min(...lengthsMs);
   const deadline = getDeadline(context, latestAt + Math.max(...lengthsMs));
   const sinceFirstSound = getInterval(frames, sounds[0].from, deadline);
-  const isOwed =
+  const isSnoozeRequired =
     deadline <= trace.until &&
     !presses.some(
       ({ at, action }) =>
@@ -70,7 +70,7 @@ function checkSnooze(
     !mayBeEnded(frames, episode, deadline) &&
     !hasUnobservedClockChange(sinceFirstSound) &&
     getInterval(frames, expectedAt, deadline).frames.every(canRing);
-  if (!isOwed) return;
+  if (!isSnoozeRequired) return;
 
   // After a fault, the app may have resumed the ring instead of waiting for the snooze.
   const soundsFrom =

@@ -42,7 +42,10 @@ export function selectNoticeMember(
     : null;
 }
 
-function describeSchedule(formatContext: FormatContext, alarm: AlarmFields) {
+function getInterpolationValues(
+  formatContext: FormatContext,
+  alarm: AlarmFields,
+) {
   const { time, repeat } = describeAlarm(formatContext, alarm);
   return {
     label: titleOf({ kind: "alarm", label: alarm.label }, formatContext.t),
@@ -68,7 +71,7 @@ function describeRefusal(
       reason,
     });
   return t(alarm.enabled ? "alarms.notice.stands" : "alarms.notice.staysOff", {
-    ...describeSchedule(formatContext, alarm),
+    ...getInterpolationValues(formatContext, alarm),
     reason,
   });
 }
@@ -88,7 +91,7 @@ export function describeNotice(
         body: describeRefusal(formatContext, notice),
       };
     case "alarmLost": {
-      const schedule = describeSchedule(formatContext, notice.alarm);
+      const schedule = getInterpolationValues(formatContext, notice.alarm);
       return {
         tone: "warning",
         icon: "alarm-off",

@@ -62,7 +62,7 @@ const buildSentence = memoise(
     deviceZone: string,
   ): string => {
     const { type, detail, at } = event;
-    const formatTime = (wallTime?: string) =>
+    const formatWallTime = (wallTime?: string) =>
       wallTime && format.time(timeOfDay(wallTime));
     const date = detail.pausedUntil ?? detail.skippedDate;
     const name = actorName ?? t("groups.events.formerMember");
@@ -72,8 +72,8 @@ const buildSentence = memoise(
     const sentence = t(`groups.events.${getSentenceKey(event)}`, {
       name: formatInlineText(name),
       label: formatInlineText(detail.label || t(defaultLabelKey)),
-      time: formatTime(detail.time),
-      formerTime: formatTime(detail.formerTime),
+      time: formatWallTime(detail.time),
+      formerTime: formatWallTime(detail.formerTime),
       date: date && format.date(date),
       duration: detail.durationSec && format.duration(detail.durationSec),
     });

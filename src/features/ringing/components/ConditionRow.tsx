@@ -34,7 +34,7 @@ export function ConditionRow({ name, isMet }: Condition) {
         });
   }
 
-  function applyRemedy() {
+  function fixCondition() {
     if (name === "volume")
       return navigation.navigate("Settings", undefined, { pop: true });
     if (name === "schedule") return core.handle({ type: "changed" });
@@ -60,7 +60,7 @@ export function ConditionRow({ name, isMet }: Condition) {
             label={t(`ringing.remedy.${name}`)}
             kind="tonal"
             busy={busy}
-            onPress={() => run(applyRemedy)}
+            onPress={() => run(fixCondition)}
             testID={`remedy-${name}`}
           />
         </View>

@@ -16,7 +16,7 @@ interface Locale {
   zone: string;
 }
 
-/** The line under a ring's title. It is empty for an alarm's first, punctual ring. */
+/** The line under a ring's title. It is empty for an alarm's first ring, unless that is late. */
 export function formatRingStatus(
   { t, format, zone }: Locale,
   ring: Occurrence,

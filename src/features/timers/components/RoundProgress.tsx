@@ -17,10 +17,10 @@ export function RoundProgress({ countdown }: { countdown: Countdown }) {
   const { time } = useCore();
   const now = time.nowFor(countdown);
   const phase = phaseOf(countdown, now);
-  const advancing = countdown.state === "running" && phase.remainingMs > 0;
+  const isPhaseRunning = countdown.state === "running" && phase.remainingMs > 0;
   useRenderAt(
     () => time.nowFor(countdown),
-    advancing ? now + phase.remainingMs : Infinity,
+    isPhaseRunning ? now + phase.remainingMs : Infinity,
   );
 
   function getRoundColor(round: number) {

@@ -17,7 +17,7 @@ import { QuickTimer } from "../components/QuickTimer";
 import { useCountdownIds } from "../hooks/useCountdownIds";
 import { selectPresetIds } from "../services/presets";
 
-interface Item {
+interface TimerListItem {
   kind: "countdown" | "heading" | "preset";
   id: string;
 }
@@ -27,7 +27,7 @@ export function TimersScreen() {
   const navigation = useNavigation();
   const countdownIds = useCountdownIds();
   const presetIds = useSelector(selectPresetIds);
-  const list = useRef<FlatList<Item>>(null);
+  const list = useRef<FlatList<TimerListItem>>(null);
   // Keeps the keypad open during input, even if another member starts a countdown.
   const [editing, setEditing] = useState(false);
   const idle = countdownIds.length === 0;
@@ -38,7 +38,7 @@ export function TimersScreen() {
   );
 
   const renderItem = useCallback(
-    ({ item: { kind, id } }: { item: Item }) => (
+    ({ item: { kind, id } }: { item: TimerListItem }) => (
       <View style={kind === "heading" ? styles.heading : styles.item}>
         {kind === "countdown" && <CountdownCard id={id} />}
         {kind === "heading" && (
@@ -60,10 +60,10 @@ export function TimersScreen() {
     [t, scrollToTop],
   );
 
-  const items: Item[] = [
-    ...countdownIds.map((id): Item => ({ kind: "countdown", id })),
+  const items: TimerListItem[] = [
+    ...countdownIds.map((id): TimerListItem => ({ kind: "countdown", id })),
     { kind: "heading", id: "saved" },
-    ...presetIds.map((id): Item => ({ kind: "preset", id })),
+    ...presetIds.map((id): TimerListItem => ({ kind: "preset", id })),
   ];
 
   return (

@@ -21,11 +21,11 @@ export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
   const { t } = useTranslation();
   const core = useCore();
   const attempt = useAttempt();
-  const [open, setOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const selectCity = ({ zone }: City) =>
     attempt(() => {
-      setOpen(false);
+      setIsDialogOpen(false);
       requireKnownZone(core, zone);
       onChange(zone);
     });
@@ -36,15 +36,15 @@ export function ZoneRow({ value, onChange, disabled }: ZoneRowProps) {
         title={t("worldClock.zone")}
         description={formatZoneLabel(value)}
         icon="map-marker-outline"
-        onPress={() => setOpen(true)}
+        onPress={() => setIsDialogOpen(true)}
         disabled={disabled}
         testID="zone-row"
       />
-      {open && (
+      {isDialogOpen && (
         <Dialog
           title={t("worldClock.zone")}
           holds="list"
-          onClose={() => setOpen(false)}
+          onClose={() => setIsDialogOpen(false)}
           testID="zone-dialog"
         >
           <View style={styles.search}>

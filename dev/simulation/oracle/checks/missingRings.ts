@@ -191,7 +191,7 @@ export function checkLateRings(context: CheckContext): void {
           continue;
 
         const interval = getInterval(frames, frame.at + 1, deadline);
-        const isOwed =
+        const isRingRequired =
           interval.frames.every(canRing) &&
           interval.faults.length === 0 &&
           interval
@@ -207,7 +207,7 @@ export function checkLateRings(context: CheckContext): void {
           !getInterval(frames, trueDueAt, frame.at).frames.every(
             ({ device }) => device.isPermitted,
           );
-        if (isOwed && !wasDiscarded)
+        if (isRingRequired && !wasDiscarded)
           expectSound(context, expectation, "late ring starts at once");
       }
     }
