@@ -15,9 +15,7 @@ import { answer, reads, signIn } from "./handlers";
 import { addSound, asUploader, readSound } from "./handlers/sounds";
 import { createLocalPush } from "./localPush";
 
-export type { BackendData };
-
-export interface Switches {
+interface Switches {
   /** Each request, reply and push message takes `slowMs` on its way. */
   slow: boolean;
   /** Calls fail unheard, and push is down. */
@@ -26,7 +24,7 @@ export interface Switches {
   refusing: boolean;
 }
 
-export interface ByteFiles {
+interface ByteFiles {
   readBytes(path: string): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
 }

@@ -2,8 +2,6 @@ import type { Permissions } from "../../src/models/Permissions";
 import type { Holder } from "./appServices";
 import type { OutsideFile } from "./fileSystem";
 
-export type ScriptedHolder = ReturnType<typeof createScriptedHolder>;
-
 /** A holder for phones that no one looks at: a script says what to pick, and reads what was handed over. */
 export function createScriptedHolder() {
   const script = {

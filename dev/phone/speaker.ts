@@ -7,7 +7,7 @@ import type { SoundSource } from "../../src/models/Sound";
 import type { Hardware, Span } from "./hardware";
 import type { AppProcess } from "./process";
 
-export interface Heard extends Span {
+interface Heard extends Span {
   /** A built-in sound's name, or a file's path. */
   sound: string;
   volume: number;

@@ -5,7 +5,7 @@ import pg from "pg";
 const defaultUrl = "postgres://postgres:postgres@127.0.0.1:5432/postgres";
 
 /** A PostgreSQL server, and a user who may create databases on it. */
-export function adminDatabaseUrl(): string {
+function adminDatabaseUrl(): string {
   return process.env.DATABASE_URL?.trim() || defaultUrl;
 }
 

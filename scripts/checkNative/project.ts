@@ -7,7 +7,7 @@ export interface SourceFile {
 export type PlatformName = "android" | "ios";
 
 /** The part of `react-native config`'s output that the checks use. */
-export interface AutolinkingConfig {
+interface AutolinkingConfig {
   project: { android: { packageName: string } };
   dependencies: Record<
     string,

@@ -5,7 +5,7 @@ import { dayMs, minuteMs } from "./tolerances";
 /** Luxon calls Intl several times for each conversion. */
 const instantCache = new Map<string, number>();
 
-export function addDays(date: string, dayCount: number): string {
+function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * dayMs)
     .toISOString()
     .slice(0, 10);

@@ -18,7 +18,7 @@ import {
 } from "./tolerances";
 import type { PhoneTrace, Sound, TraceEvent } from "./trace";
 
-export type Press = Extract<TraceEvent, { type: "press" }>;
+type Press = Extract<TraceEvent, { type: "press" }>;
 
 /** The first ring of an occurrence, with its snoozes and button presses. */
 export interface Episode {

@@ -10,7 +10,7 @@ import { editColumns, executeSave, serializeEdit } from "./saveEdits.ts";
 const maxDelayMs = 20;
 
 /** An edit that was made without locks. */
-export interface PendingSave {
+interface PendingSave {
   edit: GroupEdit;
   tokenHash: Buffer | undefined;
   keyHash: Buffer | null;

@@ -7,7 +7,7 @@ import { WebSocket } from "ws";
 import { waitUntil } from "./server.ts";
 
 /** What a phone would know from syncing as `person`. */
-export function replicaOf(person) {
+function replicaOf(person) {
   const groups = {};
   let epoch = "";
   async function sync(via = person) {

@@ -4,7 +4,7 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-export interface Transfer {
+interface Transfer {
   url: string;
   headers: Record<string, string>;
 }

@@ -3,7 +3,7 @@ import type { ChoiceFields, Member } from "@social-clock/contract";
 import { memoise } from "../../../core/storage/selector";
 
 /** The display order: members who need attention come first. */
-export const statusOrder = [
+const statusOrder = [
   "missed",
   "unable",
   "oldVersion",
