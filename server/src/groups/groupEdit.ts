@@ -13,7 +13,7 @@ import {
 import type { RawBuilder } from "kysely";
 
 import type { Database } from "../database/tables.ts";
-import type { Caller } from "../http/call.ts";
+import type { Caller } from "../http/caller.ts";
 import { endOf, findRecord, listRecords } from "../sync/records.ts";
 import { admit, type Capped } from "./admit.ts";
 

@@ -1,7 +1,8 @@
 import { type Group, isRefusal, type Role } from "@social-clock/contract";
 import { sql } from "kysely";
 
-import { type Call, type Caller, callerQuery } from "../http/call.ts";
+import { type Call, callerQuery } from "../http/call.ts";
+import type { Caller } from "../http/caller.ts";
 import { getKeyHash } from "../http/transact.ts";
 import { GroupEdit, type IdPrefixes, type Prefetched } from "./groupEdit.ts";
 import { groupColumns } from "./openGroup.ts";

@@ -2,6 +2,7 @@ import { audioRoutes, Refusal, routes } from "@social-clock/contract";
 import { sql } from "kysely";
 
 import type { Context } from "../context.ts";
+import type { Caller } from "./caller.ts";
 
 export const allRoutes = { ...routes, ...audioRoutes };
 export type AnyRouteName = keyof typeof allRoutes;
@@ -14,13 +15,6 @@ export interface Call {
   address: string;
   tokenHash: Buffer | undefined;
   idempotencyKey: string | undefined;
-}
-
-export interface Caller {
-  profileId: string;
-  deviceId: string;
-  displayName: string;
-  zone: string;
 }
 
 export function unauthorized(): never {

@@ -6,7 +6,8 @@ import type {
 
 import type { Database } from "../database/tables.ts";
 import type { Write } from "../groups/groupEdit.ts";
-import { authenticate, type Call, type Caller } from "./call.ts";
+import { authenticate, type Call } from "./call.ts";
+import type { Caller } from "./caller.ts";
 import { transact } from "./transact.ts";
 
 /** A handler gives its reply, or a string that is the reply's JSON. */

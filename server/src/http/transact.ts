@@ -5,7 +5,8 @@ import type { Database } from "../database/tables.ts";
 import type { Write } from "../groups/groupEdit.ts";
 import { saveEdits } from "../groups/saveEdits.ts";
 import { digest } from "../profiles/secrets.ts";
-import { type Call, type Caller, callerQuery, unauthorized } from "./call.ts";
+import { type Call, callerQuery, unauthorized } from "./call.ts";
+import type { Caller } from "./caller.ts";
 
 export function getKeyHash({ idempotencyKey }: Call): Buffer | null {
   return idempotencyKey ? digest(idempotencyKey) : null;

@@ -1,0 +1,7 @@
+/** The profile and device that a request's token belongs to. */
+export interface Caller {
+  profileId: string;
+  deviceId: string;
+  displayName: string;
+  zone: string;
+}
