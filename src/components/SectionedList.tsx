@@ -78,7 +78,7 @@ export function SectionedList({
     <FlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={16}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={3}
       windowSize={5}
       {...list}
       data={sections.flatMap((section) => (section ? buildLines(section) : []))}

@@ -57,7 +57,9 @@ export function AlarmsScreen() {
         keyExtractor={getKey}
         renderItem={renderAlarm}
         initialNumToRender={7}
-        maxToRenderPerBatch={2}
+        // One row per frame keeps up with a fling, and leaves time for touches.
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={16}
         windowSize={5}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
