@@ -8,11 +8,9 @@ import {
   editAlarm,
   stateOf,
 } from "../../core/sync/scene";
+import { listNotifications } from "../../support/listNotifications";
 
-const getNotifications = (phone) =>
-  Object.values(phone.data.notifications).filter(({ id }) =>
-    id.startsWith("held/"),
-  );
+const getNotifications = (phone) => listNotifications(phone, "held/");
 
 /** Anna creates a 03:00 alarm in Ben's quiet hours, and his closed app receives it in a background fetch. */
 async function createHeldAlarm(bensSettings = {}) {

@@ -2,6 +2,7 @@ import { setQuietHours } from "../../../src/features/groups/services/membership"
 import { clearGroupNews } from "../../../src/features/groups/services/notifications";
 import { act, save, until } from "../../core/ringing/scene";
 import { addAlarm, setOffline } from "../../core/sync/scene";
+import { listNotifications } from "../../support/listNotifications";
 import {
   addRemoteMember,
   buildResponse,
@@ -10,10 +11,7 @@ import {
   startCountdown,
 } from "./support";
 
-const getNotifications = (phone) =>
-  Object.values(phone.data.notifications).filter(({ id }) =>
-    id.startsWith("group/"),
-  );
+const getNotifications = (phone) => listNotifications(phone, "group/");
 const getCategories = (phone) =>
   getNotifications(phone).map(({ category }) => category);
 

@@ -22,16 +22,14 @@ import {
   setOffline,
   stateOf,
 } from "../../core/sync/scene";
+import { listNotifications } from "../../support/listNotifications";
 
 const twoRounds = {
   durationSec: 3300,
   rounds: { workSec: 1500, breakSec: 300, count: 2 },
 };
 
-const getNotifications = (phone) =>
-  Object.values(phone.data.notifications).filter(({ id }) =>
-    id.startsWith("timer"),
-  );
+const getNotifications = (phone) => listNotifications(phone, "timer");
 
 /** Starts a personal timer at 06:00, by default for 10 minutes. */
 async function startPersonalTimer(fields?) {
