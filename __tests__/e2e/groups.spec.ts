@@ -88,9 +88,7 @@ test("an invitation link opens Join, with the group's alarms in my time", async 
   await noah.look("group-settings-quiet-hours");
 });
 
-test("a code joins in any case and spacing, and an unknown one is explained", async ({
-  stage,
-}) => {
+test("a code joins in any case and spacing", async ({ stage }) => {
   const mia = await stage.openPhone();
   const code = await createGroup(mia, { name: "Family", myName: "Mia" });
   const noah = await stage.openPhone();
@@ -98,7 +96,10 @@ test("a code joins in any case and spacing, and an unknown one is explained", as
     myName: "Noah",
   });
   await expect(noah.getByTestId("group-card")).toContainText("2 members");
+});
 
+test("an unknown code shows an error", async ({ stage }) => {
+  const noah = await stage.openPhone();
   await enterCode(noah, "ABCD-2345");
   await expect(noah.getByTestId("join")).toContainText(
     "No group has this code",

@@ -173,18 +173,31 @@ test("an alarm that another member deleted can be kept as a personal alarm", asy
   expect(rang(ben)).toEqual(["07:00"]);
 });
 
-test("a deleted group shows three notices at first, and closing all requires confirmation", async () => {
-  const { anna, groupId, settle, pressControls } = await renderSharedAlarm();
-  for (const hour of [8, 9, 10, 11])
-    await settle(() => addAlarm(anna, groupId, { hour }));
-  await settle(() => anna.core.sync.call("deleteGroup", { groupId }));
+describe("the notices of a deleted group with five alarms", () => {
+  async function renderDeletedGroup() {
+    const { anna, groupId, settle, pressControls } = await renderSharedAlarm();
+    for (const hour of [8, 9, 10, 11])
+      await settle(() => addAlarm(anna, groupId, { hour }));
+    await settle(() => anna.core.sync.call("deleteGroup", { groupId }));
+    return { pressControls };
+  }
 
-  await pressControls("notices-close", "question-close");
-  expect(screen.getAllByTestId("notice-alarmLost")).toHaveLength(3);
-  expect(screen.getByText("Show more (2)")).toBeVisible();
+  it("are limited to three at first", async () => {
+    await renderDeletedGroup();
 
-  await pressControls("notices-close", "question-confirm");
-  expect(screen.queryAllByTestId("notice-alarmLost")).toHaveLength(0);
+    expect(screen.getAllByTestId("notice-alarmLost")).toHaveLength(3);
+    expect(screen.getByText("Show more (2)")).toBeVisible();
+  });
+
+  it("are all closed only after confirmation", async () => {
+    const { pressControls } = await renderDeletedGroup();
+
+    await pressControls("notices-close", "question-close");
+    expect(screen.getByText("Show more (2)")).toBeVisible();
+
+    await pressControls("notices-close", "question-confirm");
+    expect(screen.queryAllByTestId("notice-alarmLost")).toHaveLength(0);
+  });
 });
 
 test("taking an alarm out of its group removes it for the others only after confirmation", async () => {
