@@ -54,7 +54,9 @@ function findRepeatError(
   // A fault can lose the record of a ring, and OS entries follow the wall clock until the app runs.
   const isTimingUncertain =
     sinceFirstSound.faults.length > 0 ||
-    hasUnobservedClockChange(sinceFirstSound) ||
+    hasUnobservedClockChange(
+      getInterval(frames, sounds[0].from - ringTimeoutMs, sound.from),
+    ) ||
     sounds.some(
       (other) => other.from < sound.from && isStaleDelivery(frames, other),
     );
