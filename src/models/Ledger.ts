@@ -27,7 +27,7 @@ export type Timing = v.InferOutput<typeof Timing>;
 
 /** What this phone has taken on of an alarm. */
 const ArmedAlarm = v.object({
-  /** Null for a new alarm that is held. */
+  /** Null for a new shared alarm that is held, off for everyone or for other members. */
   timing: v.nullable(Timing),
   /** The `setAt` of a newer time that waits for my yes. */
   heldSetAt: v.nullable(v.number()),

@@ -66,6 +66,28 @@ describe("quiet hours", () => {
     expect(heldOn(ben)).toEqual(["Tue 03:00"]);
   });
 
+  it.each([
+    ["adds me to", { memberIds: [] }, { memberIds: null }],
+    ["switches on", { enabled: false }, { enabled: true }],
+  ])(
+    "hold an older alarm that another member %s",
+    async (_name, fields, changes) => {
+      const { anna, ben, groupId } = await createFamily();
+      const id = await addAlarm(anna, groupId, { hour: 3, ...fields });
+      await beQuiet(ben, groupId);
+      await editAlarm(anna, id, changes);
+      expect([heldOn(ben), ben.armed()]).toEqual([["Tue 03:00"], []]);
+    },
+  );
+
+  it("keep my yes when an alarm is switched off and on for everyone", async () => {
+    const { anna, ben, id } = await withQuietBen(3);
+    await ben.core.ringing.acceptHeld(id);
+    await editAlarm(anna, id, { enabled: false });
+    await editAlarm(anna, id, { enabled: true });
+    expect(nextOn(ben, id)).toBe("Tue 03:00");
+  });
+
   it("hold neither my own alarm nor one that was there before", async () => {
     const { anna, ben, groupId } = await createFamily();
     const old = await addAlarm(anna, groupId, { hour: 3 });

@@ -33,14 +33,18 @@ function findChoice({ groups, profileId }: AppView, alarm: Alarm) {
   );
 }
 
-export function isEnabledForUser(view: AppView, alarm: Alarm): boolean {
+/** True if `alarm` is on and includes the user, regardless of the user's own choice. */
+export function isAssignedToUser(view: AppView, alarm: Alarm): boolean {
   const isChosenMember =
     !alarm.groupId ||
     !alarm.memberIds ||
     alarm.memberIds.includes(view.profileId ?? "");
+  return alarm.enabled && isChosenMember;
+}
+
+export function isEnabledForUser(view: AppView, alarm: Alarm): boolean {
   return (
-    alarm.enabled &&
-    isChosenMember &&
+    isAssignedToUser(view, alarm) &&
     findChoice(view, alarm)?.ringsForMe !== false
   );
 }

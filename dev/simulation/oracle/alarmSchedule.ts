@@ -3,6 +3,7 @@ import isEqual from "fast-deep-equal";
 
 import {
   createOccurrence,
+  isAssignedToUser,
   isEnabledForUser,
   listAnswers,
   listOccurrences,
@@ -81,8 +82,11 @@ export function updateAlarmSchedule(
   const { view, now } = observation;
   const before = previous.alarm;
   const offered = getTiming(alarm, view.zone, before?.timing);
-  const isHeld = isHeldByQuietHours(view, alarm, offered, before);
-  const timing = isHeld ? (before?.confirmedTiming ?? null) : offered;
+  const isInactive = alarm.groupId !== null && !isAssignedToUser(view, alarm);
+  const isHeld =
+    !isInactive && isHeldByQuietHours(view, alarm, offered, before);
+  const timing =
+    isHeld || isInactive ? (before?.confirmedTiming ?? null) : offered;
   const isTimingChanged = !isEqual(before?.timing, timing);
   const isEnabled = timing !== null && isEnabledForUser(view, alarm);
   const answers = listAnswers(view, alarm);

@@ -49,8 +49,12 @@ export function standingOf(state: State, alarm: Alarm): Standing {
   const { zone } = state.live;
   const armed = state.ledger.alarms[alarm.id];
   const offered = timingOf(alarm, zone, armed?.timing);
-  const held = isHeld(state, alarm, offered);
-  const timing = held ? (armed?.confirmedTiming ?? null) : offered;
+  // The time of an inactive alarm is not accepted, so quiet hours apply when it becomes active.
+  const isInactive =
+    alarm.groupId !== null && !(alarm.enabled && isForMe(state, alarm));
+  const held = !isInactive && isHeld(state, alarm, offered);
+  const timing =
+    held || isInactive ? (armed?.confirmedTiming ?? null) : offered;
   const same = armed && equal(armed.timing, timing) ? armed : null;
   return {
     alarm,
@@ -60,7 +64,7 @@ export function standingOf(state: State, alarm: Alarm): Standing {
     kept: same && same.kept,
     spent: same && same.spent,
     schedule:
-      timing && isForMe(state, alarm)
+      timing && !isInactive
         ? scheduleOf(alarm, timing, zone, myChoice(state, alarm))
         : null,
   };

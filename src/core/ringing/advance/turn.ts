@@ -7,6 +7,7 @@ import type {
   ScheduleEntry,
   SchedulerTraits,
 } from "../../platform/scheduler";
+import { repeatGuardMs } from "../rules";
 
 /** All that one step knows of the world outside the state. */
 export interface Moment {
@@ -50,10 +51,20 @@ export function setNotice(
   if (notice) notices.push(notice);
 }
 
+/** Across the date line, one id rings twice. The earlier ring moves to another id, and so stays in the history. */
+function archiveEarlierRing({ ledger }: State, ring: Occurrence): void {
+  const earlier = ledger.occurrences[ring.id];
+  if (!earlier?.outcome || earlier.soundedAt === null) return;
+  if (ring.dueAt - earlier.dueAt < repeatGuardMs) return;
+  const id = `${earlier.id}@${earlier.dueAt}`;
+  ledger.occurrences[id] = { ...earlier, id };
+}
+
 /** Stores an occurrence. Each alarm or timer has a notice for its latest miss, until that is answered. */
 export function enter(draft: State, ring: Occurrence, now: number): void {
   const wasMissed = draft.ledger.occurrences[ring.id]?.state === "missed";
   const isMissed = ring.state === "missed";
+  archiveEarlierRing(draft, ring);
   draft.ledger.occurrences[ring.id] = ring;
   if (wasMissed === isMissed || ring.kind === "test") return;
   const { kind: subject, label, dueAt } = ring;
