@@ -45,6 +45,28 @@ export const mutations: Mutation[] = [
     expectedRules: ["unreported refusal", "lost edit"],
   },
   {
+    description: "A 503 removes the phone's shared alarms",
+    filePath: "src/core/sync/drain.ts",
+    original: "if (!isFinalRefusal(error)) throw error;",
+    replacement: `if (isRefusedAs(error, "unavailable")) store.apply((draft) => { draft.groups = {}; });
+      if (!isFinalRefusal(error)) throw error;`,
+    expectedRules: ["lost alarm"],
+  },
+  {
+    description: "An answer is dropped when its request fails",
+    filePath: "src/core/sync/drain.ts",
+    original: "!isFinalRefusal(error)",
+    replacement: "!isFinalRefusal(error) && !isUnsentAnswer(entry)",
+    expectedRules: ["lost answer"],
+  },
+  {
+    description: "An unanswered snooze is missed, with nine snoozes left",
+    filePath: "src/core/ringing/occurrence.ts",
+    original: "return snoozesLeft(occurrence) > 0",
+    replacement: "return snoozesLeft(occurrence) > 9",
+    expectedRules: ["missing snooze"],
+  },
+  {
     description: "The reconciler adds one entry beyond the OS cap",
     filePath: "src/core/ringing/reconciler.ts",
     original: "held.size >= cap",

@@ -1,9 +1,11 @@
 import { listDates } from "./calendar";
+import { checkAnswerDelivery } from "./checks/answers";
 import { checkClocks } from "./checks/clocks";
 import { checkLateRings, checkOnTimeRings } from "./checks/missingRings";
 import { checkPersonalEdits } from "./checks/personalEdits";
 import { checkRingEnds } from "./checks/ringEnds";
 import { checkArmedReports, checkRosters } from "./checks/roster";
+import { checkSharedAlarms } from "./checks/sharedAlarms";
 import {
   checkConvergence,
   checkQueuedWrites,
@@ -28,9 +30,11 @@ function checkPhone(context: CheckContext) {
     checkUnexpectedRings(context, episode);
     checkSnoozes(context, episode);
     checkRingEnds(context, episode);
+    checkAnswerDelivery(context, episode);
   }
   checkClocks(context);
   checkPersonalEdits(context);
+  checkSharedAlarms(context);
   checkQueuedWrites(context);
   checkServerAlarms(context);
   checkConvergence(context);

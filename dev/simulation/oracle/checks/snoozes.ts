@@ -5,7 +5,12 @@ import {
   getInterval,
   hasUnobservedClockChange,
 } from "../frame";
-import { minuteMs, onTimeToleranceMs, ringTimeoutMs } from "../tolerances";
+import {
+  maxSnoozeCount,
+  minuteMs,
+  onTimeToleranceMs,
+  ringTimeoutMs,
+} from "../tolerances";
 import { getDeadline } from "./missingRings";
 
 interface Snooze {
@@ -43,6 +48,17 @@ function listSnoozes(
       earliestAt: timeoutAt,
       latestAt: timeoutAt,
     });
+
+  // Without a fault, each further sound is one snooze.
+  for (const { from, until } of sounds.slice(1, maxSnoozeCount)) {
+    const { faults } = getInterval(frames, sounds[0].from, until);
+    if (phone.isAndroid && faults.length === 0 && until - from >= ringTimeoutMs)
+      snoozes.push({
+        description: "unanswered snooze snoozes itself",
+        earliestAt: until,
+        latestAt: until,
+      });
+  }
   return snoozes;
 }
 
