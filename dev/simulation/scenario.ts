@@ -131,7 +131,32 @@ const rebootAtRingArbitrary = createStepArbitrary("reboot", {
   start: { nextRingOffsetMs: -30_000 },
 });
 
+/** Each step needs a short-lived state that the previous one creates, which independent steps seldom find. */
+const dependentStepNames: StepName[][] = [
+  ["startTimer", "changeCountdown", "changeCountdown", "resetTimer"],
+  ["startGroupCountdown", "changeCountdown", "changeCountdown"],
+  ["startGroupCountdown", "leaveOrRejoinCountdown", "leaveOrRejoinCountdown"],
+  ["skipNextRing", "pauseAlarm", "undoSkipOrPause"],
+];
+
+/** Runs the steps `names` on one phone, each within 5 minutes of the previous one. */
+function createSequenceArbitrary(names: StepName[]): fc.Arbitrary<Step[]> {
+  return fc
+    .tuple(fc.nat(11), fc.integer({ min: 1000, max: 5 * minuteMs }))
+    .chain(([phoneIndex, delayMs]) =>
+      fc.tuple(
+        ...names.map((name) =>
+          createStepArbitrary(name, { phoneIndex, start: { delayMs } }),
+        ),
+      ),
+    );
+}
+
 const stepGroupArbitrary = fc.oneof(
+  {
+    weight: 2,
+    arbitrary: fc.oneof(...dependentStepNames.map(createSequenceArbitrary)),
+  },
   { weight: 18, arbitrary: anyStepArbitrary.map((step) => [step]) },
   { weight: 12, arbitrary: overlappingStepsArbitrary },
   { weight: 1, arbitrary: rebootAtRingArbitrary.map((step) => [step]) },

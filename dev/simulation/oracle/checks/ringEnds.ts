@@ -15,6 +15,7 @@ import {
   hasUnobservedClockChange,
 } from "../frame";
 import {
+  fallbackDelayMs,
   minuteMs,
   onTimeToleranceMs,
   remoteStopLimitMs,
@@ -102,8 +103,14 @@ function checkRingLength(context: CheckContext, episode: Episode) {
     (end, sound) => (sound.from <= end ? Math.max(end, sound.until) : end),
     first.until,
   );
+  // If the app dies as the ring starts, the timeout also covers the delay until the backstop sounds.
+  const earliestStartAt = first.from - fallbackDelayMs.android;
+  const { faults } = getInterval(context.frames, earliestStartAt, first.from);
+  const startAt = faults.includes("processDeath")
+    ? earliestStartAt
+    : first.from;
   if (
-    until - first.from >= ringTimeoutMs - onTimeToleranceMs ||
+    until - startAt >= ringTimeoutMs - onTimeToleranceMs ||
     until === context.trace.until
   )
     return;
