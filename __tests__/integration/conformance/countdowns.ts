@@ -85,4 +85,13 @@ export function countdowns(world) {
     world.now += 5 * minute;
     has(await owner.start(), { state: "running" });
   });
+
+  test("extending an ended countdown counts towards the limit", async () => {
+    const { owner } = await world.group();
+    const [first, second] = await times(2, () => owner.start());
+    world.now += 5 * minute;
+    await times(limits.countdownsPerGroup - 1, () => owner.start());
+    has(await owner.change(first, "extend"), { state: "running" });
+    await refused(owner.change(second, "extend"), "too_many_countdowns");
+  });
 }

@@ -22,7 +22,11 @@ export function checkNew(
   id: string,
   count = Object.keys(stored[collection]).length,
 ): void {
-  if (Object.values(data.groups).some((other) => id in other[collection])) {
+  if (
+    Object.values(data.groups).some(
+      (other) => other !== stored && id in other[collection],
+    )
+  ) {
     throw idTaken();
   }
   const most = limits[`${collection}PerGroup`];

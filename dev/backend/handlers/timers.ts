@@ -10,8 +10,15 @@ import {
 import * as v from "valibot";
 
 import { allowIf, asEditor, asMember, found, type Handlers } from "../context";
+import type { StoredGroup } from "../data";
 import { revise } from "../revisions";
 import { checkNew, checkPrecondition, staleVersion, stamp } from "./editing";
+
+function listLiveCountdowns({ countdowns }: StoredGroup, now: number) {
+  return Object.values(countdowns).filter((countdown) =>
+    isLive(countdown, now),
+  );
+}
 
 export const timerHandlers = {
   putPreset(context, input) {
@@ -39,9 +46,7 @@ export const timerHandlers = {
     const { stored, member } = asMember(context, groupId);
     const { id, presetId } = fields;
     const now = context.now();
-    const live = Object.values(stored.countdowns).filter((countdown) =>
-      isLive(countdown, now),
-    );
+    const live = listLiveCountdowns(stored, now);
     const current =
       stored.countdowns[id] ??
       live.find((countdown) => presetId && countdown.presetId === presetId);
@@ -77,12 +82,13 @@ export const timerHandlers = {
     if (action !== "cancel" && current.version !== expectedVersion)
       throw staleVersion();
     if (action === "cancel" && current.state === "cancelled") return current;
-    const changed = changeCountdown(
-      current,
-      action,
-      Math.min(at, context.now()),
-    );
+    const now = context.now();
+    const changed = changeCountdown(current, action, Math.min(at, now));
     if (!changed) throw staleVersion();
+    if (isLive(changed, now) && !isLive(current, now)) {
+      const liveCount = listLiveCountdowns(stored, now).length;
+      checkNew(context, stored, "countdowns", id, liveCount);
+    }
     const change = revise(context, stored);
     if (action === "cancel") {
       change.announce("countdown_cancelled", id, { label: current.label });

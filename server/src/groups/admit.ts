@@ -28,7 +28,8 @@ export async function admit(
 ): Promise<void> {
   const present = sql`collection = ${sql.lit(collection)} and data is not null`;
   const { rows } = await sql<{ count: number; taken: boolean }>`
-    select count(*), exists (select from records where ${present} and id = ${id}) as taken
+    select count(*),
+      exists (select from records where ${present} and id = ${id} and group_id <> ${groupId}) as taken
     from records where ${present} and group_id = ${groupId} and ends_at > ${now}`.execute(
     db,
   );

@@ -82,18 +82,17 @@ export const countdownHandlers = {
         );
       }
 
-      const cancels = action === "cancel";
-      if (cancels && current.state === "cancelled") return current;
-      const next = changeCountdown(
-        current,
-        action,
-        Math.min(at, edit.write.now),
-      );
-      if (!next || (!cancels && current.version !== expectedVersion)) {
+      const { now } = edit.write;
+      const isCancel = action === "cancel";
+      if (isCancel && current.state === "cancelled") return current;
+      const next = changeCountdown(current, action, Math.min(at, now));
+      if (!next || (!isCancel && current.version !== expectedVersion)) {
         throw new Refusal("stale_version", "The countdown has changed since.");
       }
+      if (isLive(next, now) && !isLive(current, now))
+        await edit.admit("countdowns", id);
       edit.put("countdowns", next);
-      if (cancels) edit.log("countdown_cancelled", id, { label: next.label });
+      if (isCancel) edit.log("countdown_cancelled", id, { label: next.label });
       return next;
     },
   ),
