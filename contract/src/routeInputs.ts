@@ -52,14 +52,14 @@ export const AlarmEdit = v.pipe(
   ),
 );
 
-const spansItsRounds = ({ rounds, durationSec }: TimerFields) =>
+const matchesRoundsDuration = ({ rounds, durationSec }: TimerFields) =>
   !rounds || roundsSeconds(rounds) === durationSec;
 const roundsMessage = "must be the length of all the rounds";
 
 export const PresetEdit = v.pipe(
   v.object({ ...editTarget, ...TimerFields.entries }),
   v.forward(
-    v.check((timer) => spansItsRounds(timer), roundsMessage),
+    v.check((timer) => matchesRoundsDuration(timer), roundsMessage),
     ["durationSec"],
   ),
 );
@@ -67,7 +67,7 @@ export const PresetEdit = v.pipe(
 export const CountdownStart = v.pipe(
   v.object({ groupId: Id, ...CountdownFields.entries }),
   v.forward(
-    v.check((timer) => spansItsRounds(timer), roundsMessage),
+    v.check((timer) => matchesRoundsDuration(timer), roundsMessage),
     ["durationSec"],
   ),
 );

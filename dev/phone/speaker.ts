@@ -7,7 +7,7 @@ import type { SoundSource } from "../../src/models/Sound";
 import type { Hardware, Span } from "./hardware";
 import type { AppProcess } from "./process";
 
-interface Heard extends Span {
+interface PlaybackRecord extends Span {
   /** A built-in sound's name, or a file's path. */
   sound: string;
   volume: number;
@@ -47,7 +47,7 @@ export function createSpeaker(
     const audio = load(source);
     const { volume, gain, loop } = options;
     const sound = "builtin" in source ? source.builtin : source.path;
-    const heard: Heard = {
+    const heard: PlaybackRecord = {
       sound,
       volume,
       gain,
@@ -103,7 +103,7 @@ export function createSpeaker(
   }
 
   const speaker = {
-    heard: [] as Heard[],
+    heard: [] as PlaybackRecord[],
     vibrating: false,
     start,
     canPlay: (path: string) => isAudio(data.files[path]),

@@ -5,12 +5,15 @@ import pg from "pg";
 const defaultUrl = "postgres://postgres:postgres@127.0.0.1:5432/postgres";
 
 /** A PostgreSQL server, and a user who may create databases on it. */
-function adminDatabaseUrl(): string {
+function getAdminDatabaseUrl(): string {
   return process.env.DATABASE_URL?.trim() || defaultUrl;
 }
 
 function urlOf(database: string): string {
-  return adminDatabaseUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${database}`);
+  return getAdminDatabaseUrl().replace(
+    /^(\w+:\/\/[^/?]*)[^?]*/,
+    `$1/${database}`,
+  );
 }
 
 async function administer(
@@ -18,7 +21,7 @@ async function administer(
 ): Promise<void> {
   let client: pg.Client | undefined;
   try {
-    const connectionString = adminDatabaseUrl();
+    const connectionString = getAdminDatabaseUrl();
     if (!/^postgres(ql)?:\/\//.test(connectionString)) {
       throw new Error("the address does not start with postgres://");
     }

@@ -6,7 +6,7 @@ import { useColors } from "../theme/theme";
 import { QuietText } from "./QuietText";
 import { SectionTitle } from "./Section";
 
-export interface ListSection {
+interface ListSection {
   key: string;
   title?: string;
   note?: string;
@@ -16,14 +16,14 @@ export interface ListSection {
   rows: (ReactElement | false)[];
 }
 
-interface Line extends Pick<ListSection, "title" | "note" | "apart"> {
+interface SectionItem extends Pick<ListSection, "title" | "note" | "apart"> {
   sectionKey: string;
   row: ReactElement;
   first: boolean;
   last: boolean;
 }
 
-function buildLines({ key, rows, ...section }: ListSection): Line[] {
+function buildItems({ key, rows, ...section }: ListSection): SectionItem[] {
   return rows
     .filter((row) => row !== false)
     .map((row, index, { length }) => ({
@@ -35,14 +35,14 @@ function buildLines({ key, rows, ...section }: ListSection): Line[] {
     }));
 }
 
-const ListLine = memo(function SectionLine({
+const SectionRow = memo(function SectionRowView({
   title,
   note,
   apart,
   row,
   first,
   last,
-}: Line) {
+}: SectionItem) {
   const card = [
     styles.slice,
     { backgroundColor: useColors().surface },
@@ -58,11 +58,14 @@ const ListLine = memo(function SectionLine({
   );
 });
 
-const getLineKey = ({ sectionKey, row }: Line) => `${sectionKey}/${row.key}`;
-const renderLine = ({ item }: { item: Line }) => <ListLine {...item} />;
+const getItemKey = ({ sectionKey, row }: SectionItem) =>
+  `${sectionKey}/${row.key}`;
+const renderItem = ({ item }: { item: SectionItem }) => (
+  <SectionRow {...item} />
+);
 
 interface SectionedListProps extends Omit<
-  FlatListProps<Line>,
+  FlatListProps<SectionItem>,
   "data" | "renderItem"
 > {
   sections: (ListSection | false)[];
@@ -81,9 +84,9 @@ export function SectionedList({
       maxToRenderPerBatch={3}
       windowSize={5}
       {...list}
-      data={sections.flatMap((section) => (section ? buildLines(section) : []))}
-      keyExtractor={getLineKey}
-      renderItem={renderLine}
+      data={sections.flatMap((section) => (section ? buildItems(section) : []))}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
   );

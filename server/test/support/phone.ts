@@ -7,7 +7,7 @@ import { WebSocket } from "ws";
 import { waitUntil } from "./server.ts";
 
 /** What a phone would know from syncing as `person`. */
-function replicaOf(person) {
+function createReplica(person) {
   const groups = {};
   let epoch = "";
   async function sync(via = person) {
@@ -37,7 +37,7 @@ function replicaOf(person) {
 }
 
 export async function syncedReplicaOf(person) {
-  const replica = replicaOf(person);
+  const replica = createReplica(person);
   await replica.sync();
   return replica;
 }

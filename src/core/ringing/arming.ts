@@ -89,10 +89,10 @@ export function createArming(context: Context, step: () => void) {
     refused = result.refused;
     if (newlyRefused) step();
 
-    const inOs = plannedEntries.flatMap((entry) =>
+    const scheduledTargets = plannedEntries.flatMap((entry) =>
       entry.kind === "ring" && !refused.has(entry.id) ? entry.alert.target : [],
     );
-    const reports = reportsOf(state, traits, new Set(inOs));
+    const reports = reportsOf(state, traits, new Set(scheduledTargets));
     if (!equal(reports, store.get().live.reports))
       store.apply(({ live }) => Object.assign(live, { reports }));
   });

@@ -66,8 +66,8 @@ export function createEngine(context: Context) {
   const wordingFor = (state: State) =>
     createWording(state, i18n.t, services.files);
 
-  /** Has the sound, the live feed and the outbox follow the ledger. It waits for nothing. */
-  function follow(handledEntryIds: string[] = []) {
+  /** Updates the sound, the live feed and the outbox from the ledger, without awaiting any of them. */
+  function applyEffects(handledEntryIds: string[] = []) {
     const state = store.get();
     const { foreground } = state.live;
     const ringing = ringingNow(state);
@@ -108,7 +108,7 @@ export function createEngine(context: Context) {
     isLedgerUnsaved ||= listed.some(isAnswerMarker);
     const missedBefore = missedNotices(store.get());
     store.apply(advance(moment));
-    follow([
+    applyEffects([
       ...moment.fired.map(({ id }) => id),
       ...soundedEntries(store.get(), records),
     ]);
@@ -140,7 +140,7 @@ export function createEngine(context: Context) {
 
   return {
     step,
-    follow,
+    applyEffects,
     reconcile: () => step().then(arming.waitForLastRun),
     rewriteAll: arming.distrust,
     recordFiredEntry: osReader.recordFiredEntry,

@@ -31,7 +31,7 @@ export function createRinging(context: Context): Ringing {
 
   function apply(recipe: Recipe) {
     store.apply(recipe);
-    engine.follow();
+    engine.applyEffects();
     engine.step();
   }
 

@@ -36,7 +36,7 @@ export interface Turn extends Moment {
   unarmed: Set<string>;
 }
 
-export function missedNoticeId(sourceId: string): string {
+function getMissedNoticeId(sourceId: string): string {
   return `${sourceId}:missed`;
 }
 
@@ -68,7 +68,7 @@ export function enter(draft: State, ring: Occurrence, now: number): void {
   draft.ledger.occurrences[ring.id] = ring;
   if (wasMissed === isMissed || ring.kind === "test") return;
   const { kind: subject, label, dueAt } = ring;
-  const id = missedNoticeId(ring.sourceId);
+  const id = getMissedNoticeId(ring.sourceId);
   setNotice(
     draft,
     id,
