@@ -11,6 +11,7 @@ import {
   seedGroup,
 } from "./support/groupFixtures";
 import { createGroup, enterCode, joinGroup, openGroup } from "./support/groups";
+import { remeasureList } from "./support/look";
 import { expect, test } from "./support/stage";
 
 /** A virtualized list mounts more rows at each scroll, so one scroll does not reach `target`. */
@@ -153,11 +154,12 @@ test("a group lists 50 members and refuses the next", async ({ stage }) => {
   await openGroup(mia, longGroupName);
   await mia.look("group-detail-full");
   await mia.device((phone) => phone.setAirplane(true));
+  const contents = mia.getByTestId("group-contents");
   await scrollDownTo(
-    mia.getByTestId("group-contents"),
+    contents,
     mia.getByTestId("member").filter({ hasText: "Lena 50" }),
   );
-  await mia.look("group-detail-members-offline");
+  await mia.look("group-detail-members-offline", () => remeasureList(contents));
 
   const noah = await stage.openPhone();
   await enterCode(noah, group.inviteCode);
@@ -196,7 +198,7 @@ test("the feed loads older pages, and retries one that failed", async ({
   await mia.device((phone) => phone.setAirplane(true));
   await scrollDownTo(feed, feed.getByRole("button", { name: "Try again" }));
   await expect(feed.getByTestId("event").last()).toContainText("Shift 60,");
-  await mia.look("activity-offline");
+  await mia.look("activity-offline", () => remeasureList(feed));
 
   await mia.device((phone) => phone.setAirplane(false));
   await mia.getByTestId("activity-older").click();

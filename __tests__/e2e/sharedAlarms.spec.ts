@@ -253,6 +253,13 @@ test.describe("in the week before New York's clock change", () => {
       .getByTestId("group-row")
       .evaluate((element) => element.scrollIntoView());
     await mia.look("alarm-edit-shared");
+    await mia.getByTestId("zone-row").click();
+    await expect(mia.getByTestId("city-query")).toBeFocused();
+    await mia.look("alarm-edit-zone");
+    await mia.getByTestId("zone-dialog-close").click();
+    await mia.getByTestId("response-mode").click();
+    await mia.look("alarm-edit-response-mode");
+    await mia.getByTestId("response-mode-dialog-close").click();
     await mia.getByTestId("alarm-more").click();
     await mia.getByTestId("alarm-members").click();
     await expect(mia.getByTestId("alarm-member")).toHaveCount(50);

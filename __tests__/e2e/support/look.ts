@@ -1,4 +1,4 @@
-import { expect, type Page, test } from "@playwright/test";
+import { expect, type Locator, type Page, test } from "@playwright/test";
 import axe from "axe-core";
 
 const sizes = [
@@ -8,15 +8,37 @@ const sizes = [
   { name: "412", width: 412, height: 860, text: 1 },
 ];
 
-const painted = (page: Page) =>
-  page.evaluate(() =>
-    document.fonts.ready.then(
-      () =>
-        new Promise((done) =>
-          requestAnimationFrame(() => setTimeout(done, 260)),
-        ),
-    ),
-  );
+/** Waits until no element has been added for 260 ms. A virtualized list mounts its rows in batches after a resize. */
+const waitForStableLayout = (page: Page) =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    const getElements = () => [...document.querySelectorAll("div")];
+    let previousElements = new Set();
+    const isNewElement = (element) => !previousElements.has(element);
+    while (getElements().some(isNewElement)) {
+      previousElements = new Set(getElements());
+      await new Promise((resolve) =>
+        requestAnimationFrame(() => setTimeout(resolve, 260)),
+      );
+    }
+  });
+
+/** Scrolls `list` from its start to its end. After a resize, a virtualized list's cached row offsets are stale and it can render blank. */
+export async function remeasureList(list: Locator) {
+  await list.evaluate((element) => {
+    element.style.overflowAnchor = "none";
+    element.scrollTop = 0;
+  });
+  let hasScrolled = true;
+  while (hasScrolled) {
+    await waitForStableLayout(list.page());
+    hasScrolled = await list.evaluate((element) => {
+      const previousScrollTop = element.scrollTop;
+      element.scrollTop += 3 * element.clientHeight;
+      return element.scrollTop > previousScrollTop;
+    });
+  }
+}
 
 async function seriousViolations(page: Page) {
   if (!(await page.evaluate(() => "axe" in window)))
@@ -60,12 +82,19 @@ const smallControls = (page: Page) =>
         ),
     );
 
-/** Holds what is on screen to the accessibility rules in both themes, or captures it as dist/screenshots/<size>/<name>-<theme>.png. */
-export async function look(page: Page, name: string) {
+/**
+ * Runs axe on `page` in both themes, or captures it as dist/screenshots/<size>/<name>-<theme>.png.
+ * `beforeCapture` runs after each resize.
+ */
+export async function look(
+  page: Page,
+  name: string,
+  beforeCapture?: () => Promise<void>,
+) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     if (test.info().project.name === "checks") {
-      await painted(page);
+      await waitForStableLayout(page);
       expect
         .soft(await seriousViolations(page), `${name}, ${colorScheme}`)
         .toEqual([]);
@@ -78,7 +107,8 @@ export async function look(page: Page, name: string) {
         (scale) => window.simulator.setTextScale(scale),
         text,
       );
-      await painted(page);
+      await beforeCapture?.();
+      await waitForStableLayout(page);
       await page.screenshot({
         path: `dist/screenshots/${size}/${name}-${colorScheme}.png`,
       });

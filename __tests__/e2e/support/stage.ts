@@ -34,7 +34,8 @@ function asPhone(page: Page) {
             .filter((audio) => !audio.paused && audio.readyState >= 2)
             .map((audio) => Math.round(audio.volume * 100)),
         ),
-    look: (name: string) => look(page, name),
+    look: (name: string, beforeCapture?: () => Promise<void>) =>
+      look(page, name, beforeCapture),
   });
 }
 

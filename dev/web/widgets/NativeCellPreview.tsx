@@ -14,6 +14,7 @@ interface NativeCellPreviewProps {
   clockFormat: ClockFormat;
   now: number;
   size: { width: number; height: number };
+  fontScale: number;
   colors: typeof lightColors;
 }
 
@@ -29,14 +30,16 @@ export function NativeCellPreview({
   clockFormat,
   now,
   size,
+  fontScale,
   colors,
 }: NativeCellPreviewProps) {
   const time = value && formatWidgetValue(value, clockFormat, now);
+  const textScale = Math.min(fontScale, widgetMetrics.maxFontScale);
   const styles = {
     cell: { width: size.width, paddingInline: widgetMetrics.paddingHorizontal },
     title: {
       color: colors.onSurface,
-      fontSize: widgetMetrics.titleSize,
+      fontSize: widgetMetrics.titleSize * textScale,
       fontWeight: 500,
     },
     period: {
@@ -46,7 +49,7 @@ export function NativeCellPreview({
     },
     caption: {
       color: colors.onSurfaceVariant,
-      fontSize: widgetMetrics.captionSize,
+      fontSize: widgetMetrics.captionSize * textScale,
       WebkitLineClamp: value ? 1 : 2,
     },
   };
@@ -60,7 +63,7 @@ export function NativeCellPreview({
           className="widget-row widget-digits"
           style={{
             color: colors[digitColorNames[value.kind]],
-            fontSize: getDigitSize(time, size, 1),
+            fontSize: getDigitSize(time, size, textScale),
           }}
         >
           {time.digits}{" "}

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from "react";
-import { useColorScheme } from "react-native";
+import { useColorScheme, useWindowDimensions } from "react-native";
 
 import { renderNextAlarmWidget } from "../../../src/features/widgets/components/NextAlarmWidget";
 import { widgetMetrics } from "../../../src/features/widgets/components/widgetMetrics";
@@ -30,6 +30,7 @@ interface WidgetPreviewProps {
 function WidgetPreview({ phone, snapshot, name, width }: WidgetPreviewProps) {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const colors = scheme === "dark" ? darkColors : lightColors;
+  const { fontScale } = useWindowDimensions();
   const { clockFormat } = snapshot;
   const { link } = snapshot[name];
   const now = phone.wall();
@@ -58,7 +59,7 @@ function WidgetPreview({ phone, snapshot, name, width }: WidgetPreviewProps) {
                 link,
                 size,
                 periodFirst: clockFormat.periodFirst,
-                fontScale: 1,
+                fontScale,
               })[scheme]
             }
           />
@@ -69,6 +70,7 @@ function WidgetPreview({ phone, snapshot, name, width }: WidgetPreviewProps) {
             clockFormat={clockFormat}
             now={now}
             size={size}
+            fontScale={fontScale}
             colors={colors}
           />
         ),
