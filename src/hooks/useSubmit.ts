@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { describeFailure } from "../core/failure";
 import { useTask } from "./useFeedback";
@@ -12,9 +13,11 @@ export function useSubmit<Form extends FieldValues, Parsed>(
   const { t } = useTranslation();
   const { busy, run } = useTask();
   const sendIfValid = form.handleSubmit((values) =>
-    send(values).catch((error: unknown) =>
-      form.setError("root", { message: describeFailure(t, error) }),
-    ),
+    send(values).catch((error: unknown) => {
+      // With large text, the message and the keyboard together would cover the form.
+      Keyboard.dismiss();
+      form.setError("root", { message: describeFailure(t, error) });
+    }),
   );
   return {
     busy,

@@ -5,6 +5,7 @@ import { CountdownActions } from "../../../src/features/timers/components/Countd
 import { CountdownDigits } from "../../../src/features/timers/components/CountdownDigits";
 import { CountdownProgress } from "../../../src/features/timers/components/CountdownProgress";
 import { TimersScreen } from "../../../src/features/timers/screens/TimersScreen";
+import { failEvery } from "../../core/sync/scene";
 import { openTab } from "../../support/openTab";
 import { countRenders } from "../../support/renderCounts";
 
@@ -153,6 +154,17 @@ describe("the editor", () => {
     await type("timer-work-minutes", "９０");
     await press("timer-save");
     expect(screen.getByTestId("preset")).toHaveTextContent(/1 h 30 min timer/);
+  });
+
+  test("shows a failed save in the form and keeps the input", async () => {
+    const { phone, press, type } = await openEditor();
+    await type("timer-work-minutes", "5");
+    failEvery(phone, "storage.write");
+    await press("timer-save");
+    expect(screen.getByTestId("failure")).toHaveTextContent(
+      /^Your change could not be saved/,
+    );
+    expect(screen.getByTestId("timer-work-minutes")).toHaveDisplayValue("5");
   });
 
   test("asks before discarding changes", async () => {
