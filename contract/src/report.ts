@@ -12,7 +12,7 @@ export const ReportFields = v.object({
   armedThrough: Counter,
   /** Alarms whose newest time waits for a yes, because of quiet hours. */
   held: AlarmIds,
-  /** Alarms that should ring here, but whose next ring the OS does not hold. */
+  /** Alarms that are switched off on this device, or whose next ring its OS does not hold. */
   unarmed: AlarmIds,
   /** Why nothing would be heard on this phone. */
   blocker: v.nullable(v.picklist(["permission", "muted"])),

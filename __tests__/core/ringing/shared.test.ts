@@ -1,3 +1,4 @@
+import { chooseForMe } from "../../../src/core/ringing/choices";
 import {
   addAlarm,
   alarmOn,
@@ -161,6 +162,15 @@ describe("a shared alarm", () => {
     failEvery(ben, "scheduler.add");
     await act(ben, "open");
     expect(report()).toMatchObject({ blocker: "permission", unarmed: [id] });
+  });
+
+  it("is reported as unarmed while it is switched off on the device", async () => {
+    const { ben, id, groupId } = await sharing();
+    await save(
+      ben,
+      chooseForMe(ben.core, alarmOn(ben, id), { ringsForMe: false }),
+    );
+    expect(stateOf(ben).live.reports[groupId].unarmed).toEqual([id]);
   });
 });
 

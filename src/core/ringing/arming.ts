@@ -7,7 +7,7 @@ import { createAnswerMarkers } from "./answerMarkers";
 import { sourceOf } from "./ids";
 import { createCachedPlanner } from "./planCache";
 import { createReconciler } from "./reconciler";
-import { reportsOf } from "./reports";
+import { buildReports } from "./reports";
 import { ringingNow } from "./selectors";
 import { createShade } from "./shade";
 import type { Wording } from "./wording";
@@ -92,7 +92,7 @@ export function createArming(context: Context, step: () => void) {
     const scheduledTargets = plannedEntries.flatMap((entry) =>
       entry.kind === "ring" && !refused.has(entry.id) ? entry.alert.target : [],
     );
-    const reports = reportsOf(state, traits, new Set(scheduledTargets));
+    const reports = buildReports(state, traits, new Set(scheduledTargets));
     if (!equal(reports, store.get().live.reports))
       store.apply(({ live }) => Object.assign(live, { reports }));
   });

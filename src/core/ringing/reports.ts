@@ -1,9 +1,10 @@
-import type { ReportFields } from "@social-clock/contract";
+import type { Alarm, ReportFields } from "@social-clock/contract";
 
 import type { State } from "../../models/State";
 import type { SchedulerTraits } from "../platform/scheduler";
 import { alarmRingId } from "./occurrence";
 import { isPermitted } from "./rules";
+import { myChoice } from "./standing";
 
 function blockerOf(
   { live, settings }: State,
@@ -13,16 +14,18 @@ function blockerOf(
   return settings.volume === 0 ? "muted" : null;
 }
 
-/** What each group is told of this phone, given the occurrences that the OS holds. */
-export function reportsOf(
+/** This device's report for each group id. `scheduledIds` are the occurrences that the OS holds. */
+export function buildReports(
   state: State,
   traits: SchedulerTraits,
-  inOs: ReadonlySet<string>,
+  scheduledIds: ReadonlySet<string>,
 ): Record<string, ReportFields> {
   const armed = state.ledger.alarms;
-  const isUnarmed = (id: string) => {
-    const awaited = armed[id]?.awaited;
-    return awaited && !inOs.has(alarmRingId(id, awaited));
+  const isUnarmed = (alarm: Alarm) => {
+    // Another device of the profile can switch the alarm on while this one is offline.
+    if (myChoice(state, alarm)?.ringsForMe === false) return true;
+    const nextRing = armed[alarm.id]?.awaited;
+    return nextRing && !scheduledIds.has(alarmRingId(alarm.id, nextRing));
   };
   return Object.fromEntries(
     Object.entries(state.groups).map(([groupId, { alarms }]) => {
@@ -34,7 +37,10 @@ export function reportsOf(
           ...Object.values(alarms).map(({ revision }) => revision),
         ),
         held: ids.filter((id) => typeof armed[id]?.heldSetAt === "number"),
-        unarmed: ids.filter(isUnarmed),
+        unarmed: Object.values(alarms)
+          .filter(isUnarmed)
+          .map(({ id }) => id)
+          .sort(),
         blocker: blockerOf(state, traits),
       };
       return [groupId, report];
