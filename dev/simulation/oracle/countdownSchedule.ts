@@ -71,7 +71,7 @@ export function updateCountdownSchedule(
     isEnabled,
     occurrences,
     checkedAt: now,
-    overdueKeys: isOverdue ? [latest.key] : [],
+    overdueKeys: isOverdue && !latest.isSuppressed ? [latest.key] : [],
     generation: version,
     passedSec: isOverdue ? latest.endSec : passedSec,
   };
