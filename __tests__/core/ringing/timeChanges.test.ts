@@ -1,5 +1,13 @@
 import { recentRings } from "../../../src/core/ringing/selectors";
-import { alarmOn, noticesOn, stateOf } from "../sync/scene";
+import {
+  addAlarm,
+  alarmOn,
+  createFamily,
+  editAlarm,
+  noticesOn,
+  setOffline,
+  stateOf,
+} from "../sync/scene";
 import {
   act,
   addPersonal,
@@ -154,5 +162,23 @@ describe("a phone that was off", () => {
     const phone = await offUntil("07:30");
     await until(phone, "08:00");
     expect([rang(phone), outcomes(phone)]).toEqual([[], ["phoneOff"]]);
+  });
+});
+
+describe("a shared alarm that is pinned far east while a phone is offline", () => {
+  it("causes no missed notice for a date that was never armed", async () => {
+    const { anna, ben, groupId } = await createFamily();
+    const id = await addAlarm(anna, groupId, { hour: 23 });
+    await setOffline(ben);
+    await editAlarm(anna, id, {
+      hour: 22,
+      zoneMode: "group",
+      groupZone: "Pacific/Kiritimati",
+    });
+    await act(ben, "setZone", "Pacific/Honolulu");
+    dismissEverything(ben);
+    await until(ben, "Tue 09:45");
+    await setOffline(ben, false);
+    expect(noticesOn(ben, "missed")).toEqual([]);
   });
 });

@@ -86,6 +86,14 @@ export function counterpartOf(
   );
 }
 
+/** `slot.dueAt`, recomputed for the phone's current zone. */
+export function getSlotDueAt(
+  { live }: State,
+  { date, wallTime, pinnedTo }: Slot,
+): number {
+  return instantOf(date, timeOfDay(wallTime), pinnedTo ?? live.zone);
+}
+
 /** The schedule's rings, with a kept one in place of its counterpart. */
 export function mySlots(
   state: State,
@@ -96,8 +104,7 @@ export function mySlots(
   if (!schedule || spent === "sounded") return [];
   const replaced = kept && counterpartOf(schedule, kept);
   if (!replaced) return slotsAfter(schedule, afterMs, count);
-  const zone = kept.pinnedTo ?? state.live.zone;
-  const dueAt = instantOf(kept.date, timeOfDay(kept.wallTime), zone);
+  const dueAt = getSlotDueAt(state, kept);
   return slotsAfter(schedule, afterMs, count + 1)
     .filter(({ date }) => date !== replaced.date)
     .concat(dueAt > afterMs ? { ...kept, dueAt } : [])

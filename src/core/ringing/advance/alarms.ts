@@ -15,6 +15,7 @@ import {
   comingSlots,
   counterpartOf,
   eveOf,
+  getSlotDueAt,
   isOwed,
   mySlots,
   type Standing,
@@ -70,8 +71,11 @@ function slotsSince(
   first: Pick<Slot, "date">,
 ) {
   const { kept } = standing;
-  const eve = eveOf(schedule, first.date);
-  const from = kept?.date === first.date ? Math.min(eve, kept.dueAt - 1) : eve;
+  // In a zone further east, later dates can precede the kept ring. They were never armed.
+  const from =
+    kept?.date === first.date
+      ? getSlotDueAt(state, kept) - 1
+      : eveOf(schedule, first.date);
   const [earliest] = mySlots(state, standing, from, 1);
   if (!earliest || earliest.dueAt > now) return [];
   const lately = Math.max(earliest.dueAt, now - ringsAhead * dayMs);
