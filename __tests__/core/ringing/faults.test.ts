@@ -162,6 +162,33 @@ describe("an answer that storage will not take", () => {
   });
 });
 
+describe("a snooze that could not be stored", () => {
+  async function snoozeWithFailingStorage() {
+    const { phone } = await withAlarm({ snoozeMin: 30 });
+    failEvery(phone, "storage.write");
+    await until(phone, "07:01");
+    await act(phone, "press", "snooze");
+    return phone;
+  }
+
+  it("rings although another process starts before it is due", async () => {
+    const phone = await snoozeWithFailingStorage();
+    phone.kill();
+    await until(phone, "07:30");
+    await act(phone, "send", { type: "backgroundFetch" });
+    await until(phone, "07:32");
+    expect(rang(phone)).toEqual(["07:00", "07:31"]);
+  });
+
+  it("rings again after the process dies during its ring", async () => {
+    const phone = await snoozeWithFailingStorage();
+    await until(phone, "07:32");
+    phone.kill();
+    await until(phone, "08:05");
+    expect(rang(phone)).toEqual(["07:00", "07:31", "08:04"]);
+  });
+});
+
 describe("an entry that the OS would not give up", () => {
   it("does not ring an alarm that is off", async () => {
     const { phone, id } = await withAlarm();

@@ -40,8 +40,8 @@ export type ScheduleEntry =
   | RingEntry
   /** The OS shows it by itself. */
   | (Timed & { kind: "notification"; notification: LocalNotification })
-  /** Wakes the app unseen and unheard. Only where `rungBy` is "app". */
-  | (Timed & { kind: "wake" });
+  /** Runs the app in the background, only where `rungBy` is "app". A ring's timeout has that ring's `payload`. */
+  | (Timed & { kind: "wake"; payload?: string });
 
 /** What happened to a ring that native code sounded: Android's backstop, or AlarmKit. */
 export interface RingRecord {

@@ -11,7 +11,7 @@ import type { Moment } from "./advance/turn";
 /** Collects a step's input from the OS: its records, its schedule and the events since the last step. */
 export function createOsReader({ services, store, time }: Context) {
   const { scheduler, clock } = services;
-  const firedEntries: RingEntry[] = [];
+  const firedEntries: ScheduleEntry[] = [];
   const inferredRecords: Moment["records"] = [];
   /** The alarms and countdowns that this process has read. If one of these is absent, it was deleted. */
   const loadedSourceIds = new Set<string>();
@@ -59,12 +59,14 @@ export function createOsReader({ services, store, time }: Context) {
       : null;
     const newRecords = records.filter(({ id }) => !appliedRecordIds.has(id));
     for (const { id } of newRecords) appliedRecordIds.add(id);
+    const newEntries = firedEntries.splice(0);
     return {
       now: time.wall(),
       rungBy: traits.rungBy,
       onScreenMs:
         foregroundSince === null ? null : clock.monotonic() - foregroundSince,
-      fired: firedEntries.splice(0),
+      fired: newEntries.filter((entry) => entry.kind === "ring"),
+      firedWakes: newEntries.filter(({ kind }) => kind === "wake"),
       records: [...newRecords, ...inferredRecords.splice(0)],
       listed,
       blind: isStorageUnread,
@@ -91,7 +93,7 @@ export function createOsReader({ services, store, time }: Context) {
     readScheduler,
     captureMoment,
     getTraits: () => traits,
-    recordFiredEntry: (entry: RingEntry) => firedEntries.push(entry),
+    recordFiredEntry: (entry: ScheduleEntry) => firedEntries.push(entry),
     /** For an entry whose button was pressed, which proves that it has sounded. */
     recordSoundedEntry: ({ payload, at }: RingEntry) =>
       inferredRecords.push({ payload, at, outcome: "sounded" }),

@@ -25,13 +25,17 @@ interface Companion {
   build(): ScheduleEntry;
 }
 
+function serializePayload(ring: Item["ring"]): string {
+  return JSON.stringify({ ...ring, untold: null });
+}
+
 function ringEntry({ at, ring }: Item, wording: Wording): RingEntry {
   return {
     kind: "ring",
     id: entryIdOf(ring),
     at,
     alert: wording.alert(ring),
-    payload: JSON.stringify({ ...ring, untold: null }),
+    payload: serializePayload(ring),
   };
 }
 
@@ -53,8 +57,17 @@ function companionsOf(
     const at = item.at + offsetMs;
     companions.push({ at, build: () => build(at) });
   };
-  const wake = (role: string, offsetMs: number) =>
-    add(offsetMs, (at) => ({ kind: "wake", id: idFor(ring.id, role), at }));
+  const addWake = (
+    role: string,
+    offsetMs: number,
+    fields?: { payload: string },
+  ) =>
+    add(offsetMs, (at) => ({
+      kind: "wake",
+      id: idFor(ring.id, role),
+      at,
+      ...fields,
+    }));
   const date = ring.state === "scheduled" && ring.slot?.date;
 
   if (isNext && date)
@@ -63,8 +76,9 @@ function companionsOf(
     );
   if (rungBy === "app") {
     if (isNext && ring.groupId)
-      wake("sync", -(date ? syncLeadMs.firstRing : syncLeadMs.other));
-    if (ring.state === "ringing") wake("timeout", ringTimeoutMs);
+      addWake("sync", -(date ? syncLeadMs.firstRing : syncLeadMs.other));
+    if (ring.state === "ringing")
+      addWake("timeout", ringTimeoutMs, { payload: serializePayload(ring) });
   }
   if (rungBy === "notification") {
     for (let gap = chainGapMs; gap < ringTimeoutMs; gap += chainGapMs)

@@ -86,8 +86,7 @@ export function createRinging(context: Context): Ringing {
     if (event.type === "action") return onButton(event);
     if (event.type === "launch") watchState();
     if (event.type === "boot" || event.type === "update") engine.rewriteAll();
-    if (event.type === "fired" && event.entry.kind === "ring")
-      engine.recordFiredEntry(event.entry);
+    if (event.type === "fired") engine.recordFiredEntry(event.entry);
     return engine.step();
   });
 

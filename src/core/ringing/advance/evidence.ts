@@ -1,7 +1,7 @@
 import { current, isDraft } from "immer";
 
 import type { Occurrence } from "../../../models/Ledger";
-import type { RingEntry } from "../../platform/scheduler";
+import type { RingEntry, ScheduleEntry } from "../../platform/scheduler";
 import { toSteady } from "../clocks";
 import { readPayload } from "../ids";
 import { reduce } from "../occurrence";
@@ -63,6 +63,17 @@ function takeFired(turn: Turn, entry: RingEntry) {
     enter(turn.draft, described, turn.now);
 }
 
+/** Restores a snooze that an earlier process scheduled but could not store, before the reconciler removes `entry`. */
+function restoreUnstoredSnooze(turn: Turn, entry: ScheduleEntry) {
+  if (entry.kind === "notification" || !entry.payload) return;
+  const occurrence = readPayload({ payload: entry.payload });
+  if (!occurrence || turn.steady - occurrence.at >= repeatGuardMs) return;
+  const known = held(turn, occurrence.id);
+  const orphan = turn.isUnread(occurrence.sourceId);
+  if (known?.state !== "answered" && occurrence.snoozes > (known?.snoozes ?? 0))
+    enter(turn.draft, { ...occurrence, orphan }, turn.now);
+}
+
 /** AlarmKit has sounded a listed entry whose time is past, even if the zone has changed since it was added. */
 function enterSystemRing(turn: Turn, entry: RingEntry) {
   const occurrence = readPayload(entry);
@@ -79,6 +90,9 @@ function enterSystemRing(turn: Turn, entry: RingEntry) {
 export function takeEvidence(turn: Turn): void {
   for (const record of turn.records) takeRecord(turn, record);
   for (const entry of turn.fired) takeFired(turn, entry);
+  if (turn.rungBy === "app")
+    for (const entry of [...turn.listed, ...turn.firedWakes])
+      restoreUnstoredSnooze(turn, entry);
   if (turn.rungBy !== "system") return;
   for (const entry of turn.listed)
     if (entry.kind === "ring" && entry.at <= turn.now)

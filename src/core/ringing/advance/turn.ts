@@ -17,6 +17,7 @@ export interface Moment {
   /** How long the app has been on screen; null when it is not. */
   onScreenMs: number | null;
   fired: RingEntry[];
+  firedWakes: ScheduleEntry[];
   records: Omit<RingRecord, "id">[];
   /** What the OS holds. Where the app makes the sound, it is read only at launch. */
   listed: ScheduleEntry[];
