@@ -169,7 +169,7 @@ const createSetupStep = (name: StepName, phoneIndex: number) =>
     deathBoundary: null,
   });
 
-/** Every scenario starts with one group that all phones have joined. */
+/** Every scenario starts with one group that all phones have joined, and one profile file to import. */
 const setupArbitrary = fc.tuple(
   createSetupStep("createGroup", 0),
   createSetupStep("createAlarm", 0),
@@ -178,6 +178,7 @@ const setupArbitrary = fc.tuple(
     createSetupStep("joinGroup", index + 1),
   ),
   createSetupStep("createAlarm", 1),
+  createSetupStep("exportProfile", 1),
 );
 
 /** Shrinking removes steps. It keeps the phones and each remaining step's values. */
