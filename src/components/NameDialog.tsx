@@ -1,9 +1,9 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 
+import { createFormResolver } from "../hooks/createFormResolver";
 import { useSubmit } from "../hooks/useSubmit";
 import { useColors } from "../theme/theme";
 import { Button } from "./Button";
@@ -40,7 +40,7 @@ export function NameDialog({
   const colors = useColors();
   const form = useForm({
     defaultValues: { name },
-    resolver: valibotResolver(v.object({ name: schema })),
+    resolver: createFormResolver(v.object({ name: schema })),
   });
   const { busy, failure, submit } = useSubmit(form, (values) =>
     onSave(values.name).then(dialog.onClose),

@@ -1,10 +1,10 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useNavigation } from "@react-navigation/native";
 import equal from "fast-deep-equal";
 import { useCallback, useEffect, useState } from "react";
 import { type Resolver, useForm } from "react-hook-form";
 
 import { ExplainedFailure } from "../../../core/failure";
+import { createFormResolver } from "../../../hooks/createFormResolver";
 import { useCore } from "../../../hooks/useCore";
 import { useConfirm, useTask, useToast } from "../../../hooks/useFeedback";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
@@ -56,7 +56,7 @@ export function useAlarmForm({
 
   const form = useForm<Draft>({
     // The form holds parsed values, so the schema's optional inputs are always present.
-    resolver: valibotResolver(Draft) as Resolver<Draft>,
+    resolver: createFormResolver(Draft) as Resolver<Draft>,
     defaultValues: openedAlarm
       ? convertToDraft(openedAlarm)
       : createDraft(core.store.get(), groupId),

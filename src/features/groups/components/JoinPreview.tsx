@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { DisplayName, limits, wallTimeOf } from "@social-clock/contract";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -14,6 +13,7 @@ import { Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { SectionedList } from "../../../components/SectionedList";
 import { TextField } from "../../../components/TextField";
+import { createFormResolver } from "../../../hooks/createFormResolver";
 import { useCore } from "../../../hooks/useCore";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSubmit } from "../../../hooks/useSubmit";
@@ -44,7 +44,7 @@ export function JoinPreview({ invitation, onJoined }: JoinPreviewProps) {
   const [quietHours, setQuietHours] = useState<QuietHours | null>(null);
   const form = useForm({
     defaultValues: { myName: myName.known },
-    resolver: valibotResolver(JoinForm),
+    resolver: createFormResolver(JoinForm),
   });
   const release = useLeaveGuard(
     form.formState.isDirty || optOut.length > 0 || quietHours !== null,

@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { DisplayName, GroupName, limits } from "@social-clock/contract";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -10,6 +9,7 @@ import { FailureText } from "../../../components/FailureText";
 import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
+import { createFormResolver } from "../../../hooks/createFormResolver";
 import { useCore } from "../../../hooks/useCore";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSubmit } from "../../../hooks/useSubmit";
@@ -27,7 +27,7 @@ export function GroupCreateScreen({ navigation }: ScreenProps<"GroupCreate">) {
   const [id] = useState(core.newId);
   const form = useForm({
     defaultValues: { name: "", myName: myName.known },
-    resolver: valibotResolver(NewGroup),
+    resolver: createFormResolver(NewGroup),
   });
   const release = useLeaveGuard(form.formState.isDirty);
   const { busy, failure, submit } = useSubmit(form, async (values) => {

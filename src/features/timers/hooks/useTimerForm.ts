@@ -1,10 +1,10 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { mayEditIn, presetsOf } from "../../../core/sync/view";
+import { createFormResolver } from "../../../hooks/createFormResolver";
 import { useCore } from "../../../hooks/useCore";
 import { useTask, useToast } from "../../../hooks/useFeedback";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
@@ -38,7 +38,7 @@ export function useTimerForm({
   const vibrate = useSelector((state) => state.settings.defaultVibrate);
 
   const form = useForm<TimerFormValues, unknown, ParsedTimer>({
-    resolver: valibotResolver(TimerForm),
+    resolver: createFormResolver(TimerForm),
     // With the default "firstError", an invalid label would suppress the duration errors.
     criteriaMode: "all",
     defaultValues: createFormValues(
