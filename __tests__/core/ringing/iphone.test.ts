@@ -128,6 +128,26 @@ describe("AlarmKit", () => {
     expect(phone.sounding()).toHaveLength(1);
   });
 
+  it("keeps a timer when the clock is set past its end with the app open", async () => {
+    const { phone } = await withAlarm({ enabled: false }, { model: "ios" });
+    await startTimer(phone, 600);
+    await act(phone, "moveClock", hours(1));
+    await until(phone, "06:11");
+    expect(rang(phone)).toEqual(["06:10"]);
+  });
+
+  it("does not repeat a stopped alarm that was scheduled while the clock was 13 hours ahead", async () => {
+    const { phone } = await withAlarm({}, { model: "ios" });
+    await act(phone, "open");
+    await act(phone, "moveClock", hours(13));
+    phone.kill();
+    await act(phone, "moveClock", -hours(13));
+    await until(phone, "Wed 07:00:05");
+    await act(phone, "press", "dismiss");
+    await until(phone, "Wed 07:30");
+    expect(rang(phone)).toEqual(["Tue 07:00", "Wed 07:00"]);
+  });
+
   it("has a Stop that answers for me only", async () => {
     const { anna, ben, groupId } = await createFamily({ model: "ios" });
     await addAlarm(anna, groupId, { responseMode: "together" });
@@ -171,6 +191,19 @@ describe("an older iPhone", () => {
     await act(phone, "moveClock", minutes(95));
     await until(phone, "06:30");
     expect(rang(phone)).toEqual([]);
+  });
+
+  it("sends an answer that is pressed just after another member's has arrived", async () => {
+    const { anna, ben, groupId } = await createFamily({ model: "olderIos" });
+    await addAlarm(anna, groupId, { responseMode: "together" });
+    ben.kill();
+    await until(ben, "07:00:05");
+    await act(anna, "press", "dismiss");
+    await act(ben, "send", { type: "backgroundFetch" });
+    await act(ben, "press", "up");
+    expect(
+      Object.values(stateOf(anna).groups[groupId].responses),
+    ).toMatchObject([{ action: "dismissed" }, { action: "up" }]);
   });
 
   it("snoozes from the tap, when Snooze is pressed after the chain", async () => {

@@ -56,7 +56,7 @@ function extension(
   };
 }
 
-/** Changes nothing for a ring that is already answered, or that does not offer the action. */
+/** Changes nothing for a ring that the user has already answered, or that does not offer the action. */
 export function answering(
   context: Context,
   id: string,

@@ -90,7 +90,11 @@ export function reduce(
   occurrence: Occurrence,
   event: OccurrenceEvent,
 ): Occurrence {
-  if (occurrence.state === "answered") return occurrence;
+  // A suspended app can receive another member's answer just before the press that resumed it.
+  const isSimultaneousAnswer =
+    event.type === "answer" && occurrence.outcome === "answeredByOther";
+  if (occurrence.state === "answered" && !isSimultaneousAnswer)
+    return occurrence;
   const { at } = event;
   const to = (state: Occurrence["state"], changes: Partial<Occurrence>) => ({
     ...occurrence,
@@ -131,6 +135,7 @@ export function reduce(
     case "answer":
       return to("answered", {
         outcome: event.outcome,
+        by: null,
         soundedAt: occurrence.soundedAt ?? at,
         untold: tell(event.outcome, event.onlyMe),
       });

@@ -9,7 +9,7 @@ import { haveResponsesChanged, haveScheduleInputsChanged } from "./inputs";
 import { actionsFor, isActive } from "./occurrence";
 
 export interface Ringing {
-  /** Takes effect at once. It does nothing for a ring that is already answered. */
+  /** Takes effect at once. It does nothing for a ring that the user has already answered. */
   answer(occurrenceId: string, action: RingAction): void;
   /** Dismisses an alarm while its snooze waits. */
   endSnooze(occurrenceId: string): void;

@@ -101,9 +101,11 @@ function follow(
     const { date } = schedule;
     const only =
       changed && date && !alarm.groupId && counterpartOf(schedule, { date });
-    return only && only.dueAt > alarm.setAt && isRecent(only)
-      ? { due: [only], kept }
-      : nothing;
+    if (!only || only.dueAt <= alarm.setAt || !isRecent(only)) return nothing;
+    // The process may also have died before it scheduled the ring.
+    if (isOwed(turn.state, standing, only))
+      turn.unarmed.add(alarmRingId(alarm.id, only));
+    return { due: [only], kept };
   }
   if (
     !changed ||

@@ -12,7 +12,8 @@ function advanceCountdown(turn: Turn, countdown: Countdown) {
   const { state, draft, now, steady: at } = turn;
   const { id, groupId, durationSec } = countdown;
   const watched = state.ledger.countdowns[id] ?? unwatched;
-  const open = endsOf(state, countdown).filter(({ done }) => !done);
+  const ends = endsOf(state, countdown);
+  const open = ends.filter(({ done }) => !done);
 
   // So an end that is first heard of when it is over does not ring.
   const wasArmed = ({ sec, ring }: End) =>
@@ -31,6 +32,9 @@ function advanceCountdown(turn: Turn, countdown: Countdown) {
           now,
         );
     const { ring, silent } = due;
+    // If the ledger awaits none of `ends`, the process may have died before it scheduled them.
+    if (!ends.some(({ sec }) => sec === watched.awaitedSec))
+      turn.unarmed.add(ring.id);
     enter(
       draft,
       silent ? reduce(ring, { type: "close", outcome: "quiet", at }) : ring,
