@@ -1,6 +1,7 @@
 import {
   type Frame,
   getInterval,
+  getSchedules,
   hasUnobservedClockChange,
   type Interval,
 } from "./frame";
@@ -59,14 +60,36 @@ function listCauses(frames: Frame[], sound: Sound): Occurrence[] {
     );
 }
 
+/** True if `sound` can have come from an OS entry that an interrupted change failed to remove. */
+function mayBeObsoleteEntry(
+  frames: Frame[],
+  { sourceId, key, by, from }: Sound,
+): boolean {
+  const { schedules } = getInterval(frames, from - 1).lastFrame;
+  return (
+    by !== "app" &&
+    getSchedules(schedules, sourceId).some(
+      (schedule) => !findArmedOccurrence(schedule, key),
+    )
+  );
+}
+
 /** False if `sound`, which has the same key as `episode`, is a new first ring. */
 function continuesEpisode(
   frames: Frame[],
   episode: Episode,
   sound: Sound,
-  isDue: boolean,
+  causes: Occurrence[],
 ): boolean {
   const [first] = episode.sounds;
+  const isDue = causes.length > 0;
+  // A resumed countdown has the same key as the entry that its interrupted pause left behind.
+  const isPostponed = causes.some(
+    ({ slot, dueAt }) =>
+      !slot &&
+      episode.causes.every((cause) => dueAt > cause.dueAt + onTimeToleranceMs),
+  );
+  if (isPostponed && mayBeObsoleteEntry(frames, first)) return false;
   // The app cannot know when iOS delivered a past entry.
   if (isDue && episode.causes.length === 0 && isStaleDelivery(frames, first))
     return false;
@@ -93,10 +116,7 @@ export function listEpisodes(phone: PhoneTrace, frames: Frame[]): Episode[] {
     const { sourceId, key } = sound;
     const episode = findLastEpisode(sound, sound.from);
     const causes = listCauses(frames, sound);
-    if (
-      episode &&
-      continuesEpisode(frames, episode, sound, causes.length > 0)
-    ) {
+    if (episode && continuesEpisode(frames, episode, sound, causes)) {
       episode.sounds.push(sound);
       if (episode.causes.length > 0) episode.causes.push(...causes);
     } else {
