@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { AlarmRow } from "../../../src/features/alarms/components/AlarmRow";
+import { AlarmSummary } from "../../../src/features/alarms/components/AlarmSummary";
 import { SoundSection } from "../../../src/features/alarms/components/editor/SoundSection";
 import { tabLink } from "../../../src/models/routes";
 import { countRenders } from "../../support/renderCounts";
@@ -23,6 +24,23 @@ test("leaving the list and returning within the minute renders no row", async ()
   });
 
   expect(counts).toEqual({ AlarmRow: 0 });
+});
+
+test("a minute tick does not render an unchanged row's content", async () => {
+  const { advance } = await renderOneAlarm();
+
+  const counts = await countRenders({ AlarmSummary }, 1, () => advance(60_000));
+
+  expect(counts).toEqual({ AlarmSummary: 0 });
+});
+
+test("a one-off alarm's day changes from tomorrow to today at midnight", async () => {
+  const { advance } = await renderPersonalAlarms([{ hour: 5, repeatDays: [] }]);
+  expect(screen.getByText("Tomorrow")).toBeOnTheScreen();
+
+  await advance(18 * 3_600_000);
+
+  expect(screen.getByText("Today")).toBeOnTheScreen();
 });
 
 test("returning to the list after a missed minute shows the current wait", async () => {

@@ -1,31 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
 
-import {
-  SwipePressable,
-  SwipeToDelete,
-} from "../../../components/SwipeToDelete";
-import { Switch } from "../../../components/Switch";
-import { titleOf } from "../../../core/ringing/texts";
 import { useCore } from "../../../hooks/useCore";
-import { useAttempt } from "../../../hooks/useFeedback";
 import { useSelector } from "../../../hooks/useSelector";
-import { radius, spacing } from "../../../theme/spacing";
-import { useColors } from "../../../theme/theme";
-import { RosterLine } from "../../roster/components/RosterLine";
-import { useAlarmToasts } from "../hooks/useAlarmToasts";
 import { useFormatContext } from "../hooks/useFormatContext";
-import { switchAlarm } from "../services/alarms";
-import {
-  describeSchedule,
-  getAlarmStatus,
-  getStatusMessages,
-} from "../services/status";
-import { AlarmSummary } from "./AlarmSummary";
-import { ExceptionLines } from "./ExceptionLines";
-import { SnoozeLine } from "./SnoozeLine";
-import { StatusLine } from "./StatusLine";
+import { describeSchedule, getAlarmStatus } from "../services/status";
+import { AlarmRowBody } from "./AlarmRowBody";
 
 interface AlarmRowProps {
   alarmId: string;
@@ -34,106 +13,25 @@ interface AlarmRowProps {
 }
 
 function AlarmRowContent({ alarmId, inGroup }: AlarmRowProps) {
-  const core = useCore();
-  const colors = useColors();
-  const navigation = useNavigation();
-  const attempt = useAttempt();
+  const { time } = useCore();
   const formatContext = useFormatContext();
-  const { showNextRing, deleteWithUndo } = useAlarmToasts(formatContext);
   const status = useSelector((state) =>
-    getAlarmStatus(state, alarmId, core.time.wall()),
+    getAlarmStatus(state, alarmId, time.wall()),
   );
   if (!status) return null;
 
-  const { t, format } = formatContext;
-  const { alarm, next, snooze, inactiveReason, isEditable, isHeld } = status;
-  const groupName = inGroup ? null : status.groupName;
-  const description = describeSchedule(formatContext, status);
-  const messages = getStatusMessages(formatContext, status, description.time);
-  const time = format.time(description.time);
-  const label = titleOf({ kind: "alarm", label: alarm.label }, t);
-  // The visible text in its visible order, as voice control requires.
-  const accessibleName = [
-    description.day,
-    time,
-    alarm.label,
-    description.repeat,
-    groupName,
-    description.nextRing,
-    description.origin,
-    ...messages.map(({ text }) => text),
-  ]
-    .filter(Boolean)
-    .join(t("alarms.comma"));
-
-  const handleDelete = () => attempt(() => deleteWithUndo(alarm));
-  const handleSwitch = (isOn: boolean) =>
-    attempt(async () => {
-      await switchAlarm(core, alarm, isOn);
-      if (isOn) showNextRing(alarmId);
-    });
-
   return (
-    <SwipeToDelete onDelete={handleDelete} disabled={!isEditable}>
-      <View
-        style={[styles.card, { backgroundColor: colors.surface }]}
-        testID="alarm-row"
-      >
-        <SwipePressable
-          role="button"
-          aria-label={accessibleName}
-          accessibilityActions={
-            isEditable ? [{ name: "delete", label: t("common.delete") }] : []
-          }
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === "delete") handleDelete();
-          }}
-          onPress={() => navigation.navigate("AlarmEdit", { alarmId })}
-          style={({ pressed }) => [
-            styles.summary,
-            pressed && { backgroundColor: colors.surfaceVariant },
-          ]}
-          testID="alarm-open"
-        >
-          <AlarmSummary
-            description={description}
-            label={alarm.label}
-            groupName={groupName}
-            dimmed={isHeld || !(next ?? snooze)}
-          />
-          {messages.map((message) => (
-            <StatusLine key={message.icon} {...message} />
-          ))}
-        </SwipePressable>
-        <View style={styles.switch}>
-          <Switch
-            label={t(
-              alarm.groupId ? "alarms.switch.shared" : "alarms.switch.personal",
-              { time, label },
-            )}
-            checked={status.isSwitchedOn && !inactiveReason}
-            disabled={inactiveReason !== null}
-            onChange={handleSwitch}
-            testID="alarm-switch"
-          />
-        </View>
-        <SnoozeLine formatContext={formatContext} status={status} />
-        <ExceptionLines formatContext={formatContext} status={status} />
-        {alarm.groupId && <RosterLine alarmId={alarmId} />}
-      </View>
-    </SwipeToDelete>
+    <AlarmRowBody
+      formatContext={formatContext}
+      status={status}
+      description={describeSchedule(formatContext, status)}
+      groupName={inGroup ? null : status.groupName}
+    />
   );
 }
 
-/** Subscribes to its own alarm, so that a change to one alarm renders no other row. */
+/**
+ * Subscribes to its own alarm, so that a change to one alarm renders no other row. It recomputes
+ * the status each minute, and its body renders only if the result differs.
+ */
 export const AlarmRow = memo(AlarmRowContent);
-
-const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, overflow: "hidden" },
-  summary: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.md,
-  },
-  switch: { position: "absolute", top: spacing.base, right: spacing.sm },
-});
