@@ -39,6 +39,14 @@ describe("an alarm still rings", () => {
     expect(rang(phone)).toEqual(["07:00", "07:13", "Tue 07:00"]);
   });
 
+  it("at once when the app is opened after being killed in mid-ring", async () => {
+    const { phone } = await withAlarm();
+    await until(phone, "07:01");
+    phone.kill();
+    await act(phone, "open");
+    expect(phone.sounding()).toHaveLength(1);
+  });
+
   it("wherever the process dies", () =>
     atEveryCall(
       (phone) => phone.kill(),
@@ -159,6 +167,17 @@ describe("an answer that storage will not take", () => {
     await act(phone, "open");
     expect(rang(phone)).toEqual(["07:00"]);
     expect(phone.armed().filter(({ kind }) => kind === "wake")).toEqual([]);
+  });
+
+  it("is not repeated when a zone change makes the alarm due again", async () => {
+    const { phone } = await withAlarm();
+    failEvery(phone, "storage.write");
+    dismissEverything(phone);
+    await until(phone, "07:05");
+    phone.kill();
+    await act(phone, "setZone", "Europe/London");
+    await until(phone, "08:30");
+    expect(rang(phone)).toEqual(["07:00"]);
   });
 });
 

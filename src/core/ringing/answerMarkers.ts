@@ -2,7 +2,7 @@ import type { Occurrence } from "../../models/Ledger";
 import type { State } from "../../models/State";
 import type { ScheduleEntry } from "../platform/scheduler";
 import { toWall } from "./clocks";
-import { idFor } from "./ids";
+import { idFor, serializePayload } from "./ids";
 import { repeatGuardMs } from "./rules";
 import { recentRings } from "./selectors";
 
@@ -18,10 +18,11 @@ export function createAnswerMarkers(
 ): ScheduleEntry[] {
   return recentRings(state)
     .filter(({ outcome }) => outcome === "dismissed" || outcome === "up")
-    .map(({ id, at, soundedAt }): ScheduleEntry => ({
+    .map((ring): ScheduleEntry => ({
       kind: "wake",
-      id: idFor(id, markerRole),
-      at: toWall(state, soundedAt ?? at) + repeatGuardMs,
+      id: idFor(ring.id, markerRole),
+      at: toWall(state, ring.soundedAt ?? ring.at) + repeatGuardMs,
+      payload: serializePayload(ring),
     }))
     .filter(({ at }) => at > now)
     .slice(0, maxMarkerCount);

@@ -23,6 +23,10 @@ export function sourceOf(id: string): string {
   return id.slice(prefix.length, id.indexOf(":"));
 }
 
+export function serializePayload(ring: Occurrence): string {
+  return JSON.stringify({ ...ring, untold: null });
+}
+
 const Payload = v.pipe(v.string(), v.parseJson(), Occurrence);
 
 /** Null for what another release of the app may have left in the OS. */

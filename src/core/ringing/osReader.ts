@@ -23,7 +23,7 @@ export function createOsReader({ services, store, time }: Context) {
   /** The OS keeps a record until the ledger is stored. Applying it in every step could restart a ring that has ended. */
   const appliedRecordIds = new Set<string>();
   let foregroundSince: number | null = null;
-  let isFirstRead = true;
+  let readCount = 0;
 
   /** Retries `call` once and then resolves to `fallback`, so that a failed read cannot prevent a ring. */
   const callWithFallback = <Result>(
@@ -69,6 +69,7 @@ export function createOsReader({ services, store, time }: Context) {
       firedWakes: newEntries.filter(({ kind }) => kind === "wake"),
       records: [...newRecords, ...inferredRecords.splice(0)],
       listed,
+      isFirstStep: readCount === 1,
       blind: isStorageUnread,
       isUnread: (id) => isStateIncomplete && !loadedSourceIds.has(id),
     };
@@ -82,10 +83,10 @@ export function createOsReader({ services, store, time }: Context) {
     ]);
     traits = latestTraits;
     const listed =
-      traits.rungBy === "app" && !isFirstRead
+      traits.rungBy === "app" && readCount > 0
         ? []
         : await callWithFallback(() => scheduler.list(), []);
-    isFirstRead = false;
+    readCount += 1;
     return { traits, records, listed };
   }
 

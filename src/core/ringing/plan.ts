@@ -7,7 +7,7 @@ import type {
 } from "../platform/scheduler";
 import { hourMs, minuteMs } from "../time/dates";
 import { agendaOf, type Item } from "./agenda";
-import { entryIdOf, idFor } from "./ids";
+import { entryIdOf, idFor, serializePayload } from "./ids";
 import { ringTimeoutMs } from "./rules";
 import type { Wording } from "./wording";
 
@@ -23,10 +23,6 @@ const companionShare = 1 / 4;
 interface Companion {
   at: number;
   build(): ScheduleEntry;
-}
-
-function serializePayload(ring: Item["ring"]): string {
-  return JSON.stringify({ ...ring, untold: null });
 }
 
 function ringEntry({ at, ring }: Item, wording: Wording): RingEntry {

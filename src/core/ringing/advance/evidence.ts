@@ -3,11 +3,14 @@ import { current, isDraft } from "immer";
 
 import type { Occurrence } from "../../../models/Ledger";
 import type { RingEntry, ScheduleEntry } from "../../platform/scheduler";
+import { alarmsOf } from "../../sync/view";
 import { minuteMs } from "../../time/dates";
+import { isAnswerMarker } from "../answerMarkers";
 import { toSteady } from "../clocks";
 import { readPayload } from "../ids";
 import { reduce } from "../occurrence";
 import { repeatGuardMs, ringTimeoutMs } from "../rules";
+import { ringingNow } from "../selectors";
 import { enter, type Moment, type Turn } from "./turn";
 
 /** Native code and the core each work out a snooze's end from their own reading of the clock. */
@@ -29,10 +32,12 @@ function takeRecord(turn: Turn, record: Moment["records"][number]) {
   if (!described) return;
   const at = toSteady(turn.state, Math.min(record.at, turn.now));
   const known = held(turn, described.id);
+  // The alarm may have moved into or out of a group since its entry was scheduled.
+  const { groupId } = alarmsOf(turn.state)[described.sourceId] ?? described;
   let ring =
     known && at - (known.soundedAt ?? known.at) < repeatGuardMs
       ? known
-      : { ...described, orphan: turn.isUnread(described.sourceId) };
+      : { ...described, groupId, orphan: turn.isUnread(described.sourceId) };
 
   // The backstop also records "missed" for a ring that was too late to sound. `advanceRings` determines that outcome.
   if (record.outcome === "missed" && ring.soundedAt === null) return;
@@ -73,21 +78,9 @@ function takeFired(turn: Turn, entry: RingEntry) {
     enter(turn.draft, described, turn.now);
 }
 
-/** Restores a snooze that an earlier process scheduled but could not store, before the reconciler removes `entry`. */
-function restoreUnstoredSnooze(turn: Turn, entry: ScheduleEntry) {
-  if (entry.kind === "notification" || !entry.payload) return;
-  const occurrence = readPayload({ payload: entry.payload });
-  if (!occurrence || turn.steady - occurrence.at >= repeatGuardMs) return;
-  const known = held(turn, occurrence.id);
-  const orphan = turn.isUnread(occurrence.sourceId);
-  if (known?.state !== "answered" && occurrence.snoozes > (known?.snoozes ?? 0))
-    enter(turn.draft, { ...occurrence, orphan }, turn.now);
-}
-
-/** True for the automatic snooze that is scheduled when a ring starts, if that ring is still to time out in the ledger. */
-function isPendingAutoSnooze(turn: Turn, entry: RingEntry): boolean {
-  const occurrence = readPayload(entry);
-  if (occurrence?.state !== "snoozed") return false;
+/** True if `occurrence` is the automatic snooze that is scheduled in advance, and its ring is still to time out. */
+function isPendingAutoSnooze(turn: Turn, occurrence: Occurrence): boolean {
+  if (occurrence.state !== "snoozed") return false;
   const snoozedAt = occurrence.at - occurrence.snoozeMin * minuteMs;
   const known = held(turn, occurrence.id);
   return (
@@ -96,15 +89,31 @@ function isPendingAutoSnooze(turn: Turn, entry: RingEntry): boolean {
   );
 }
 
-/** On Android a ring ends with its process, so its automatic snooze applies. On iOS the ring continues. */
-function listRestorableEntries(turn: Turn): ScheduleEntry[] {
-  if (turn.rungBy === "app") return [...turn.listed, ...turn.firedWakes];
-  return turn.listed.filter(
-    (entry) =>
-      entry.kind === "ring" &&
-      entry.alert.snoozesLeft < limits.snoozes &&
-      !isPendingAutoSnooze(turn, entry),
-  );
+/** Restores a snooze that an earlier process scheduled but could not store, before the reconciler removes `entry`. */
+function restoreUnstoredSnooze(turn: Turn, entry: ScheduleEntry) {
+  if (entry.kind === "notification" || !entry.payload) return;
+  // Most entries are first rings, whose payloads need not be parsed.
+  if (entry.kind === "ring" && entry.alert.snoozesLeft === limits.snoozes)
+    return;
+  const occurrence = readPayload({ payload: entry.payload });
+  if (!occurrence || turn.steady - occurrence.at >= repeatGuardMs) return;
+  if (isAnswerMarker(entry) || isPendingAutoSnooze(turn, occurrence)) return;
+  const known = held(turn, occurrence.id);
+  const orphan = turn.isUnread(occurrence.sourceId);
+  if (known?.state !== "answered" && occurrence.snoozes > (known?.snoozes ?? 0))
+    enter(turn.draft, { ...occurrence, orphan }, turn.now);
+}
+
+/** Enters the alarm ring of an answer marker, for `advanceRings` to answer. After a zone or clock change it may no longer be due. */
+function restoreMarkedRing(turn: Turn, marker: ScheduleEntry) {
+  if (marker.kind !== "wake" || !marker.payload) return;
+  const occurrence = readPayload({ payload: marker.payload });
+  if (occurrence?.slot && !held(turn, occurrence.id))
+    enter(
+      turn.draft,
+      { ...occurrence, state: "ringing", outcome: null },
+      turn.now,
+    );
 }
 
 /** AlarmKit has sounded a listed entry whose time is past, even if the zone has changed since it was added. */
@@ -121,13 +130,35 @@ function enterSystemRing(turn: Turn, entry: RingEntry) {
   enter(turn.draft, { ...occurrence, at, soundedAt, orphan }, turn.now);
 }
 
+/** A late ring is stored as ringing before AlarmKit has it. If the process died in between, it is still due. */
+function resetUnscheduledLateRing(turn: Turn, id: string) {
+  const ring = held(turn, id);
+  if (ring?.state !== "ringing" || ring.lateMs === 0 || ring.snoozes > 0)
+    return;
+  const isListed = turn.listed.some(
+    (entry) => entry.kind === "ring" && entry.alert.target === id,
+  );
+  if (isListed) return;
+  const at = ring.at - ring.lateMs;
+  enter(
+    turn.draft,
+    { ...ring, state: "scheduled", at, soundedAt: null, lateMs: 0 },
+    turn.now,
+  );
+}
+
 /** Takes in what the OS has done since the last step. */
 export function takeEvidence(turn: Turn): void {
   for (const record of turn.records) takeRecord(turn, record);
   for (const entry of turn.fired) takeFired(turn, entry);
-  for (const entry of listRestorableEntries(turn))
+  for (const entry of [...turn.listed, ...turn.firedWakes])
     restoreUnstoredSnooze(turn, entry);
+  for (const marker of turn.listed.filter(isAnswerMarker))
+    restoreMarkedRing(turn, marker);
   if (turn.rungBy !== "system") return;
+  if (turn.isFirstStep)
+    for (const { id } of ringingNow(turn.state))
+      resetUnscheduledLateRing(turn, id);
   for (const entry of turn.listed)
     if (entry.kind === "ring" && entry.at <= turn.now)
       enterSystemRing(turn, entry);

@@ -21,6 +21,8 @@ export interface Moment {
   records: Omit<RingRecord, "id">[];
   /** What the OS holds. Where the app makes the sound, it is read only at launch. */
   listed: ScheduleEntry[];
+  /** True in the first step of this process. */
+  isFirstStep: boolean;
   /** Storage could not be read, so the state says nothing. */
   blind: boolean;
   /** Whether an alarm or countdown may be absent only because it could not be read. */
