@@ -43,6 +43,13 @@ export function getTriggerInterval(
   );
 }
 
+/** The earliest time from which the timeout of `sound` may count. Process death can delay the sound of a ring that has begun. */
+export function getEarliestStartAt(frames: Frame[], { from }: Sound): number {
+  const earliestAt = from - fallbackDelayMs.android;
+  const { faults } = getInterval(frames, earliestAt, from);
+  return faults.includes("processDeath") ? earliestAt : from;
+}
+
 function listCauses(frames: Frame[], sound: Sound): Occurrence[] {
   const interval = getTriggerInterval(frames, sound);
   const wallTimes = interval.frames.map(

@@ -3,6 +3,7 @@ import type { AlarmResponse } from "@social-clock/contract";
 import { isAnswerFor } from "../alarmOccurrences";
 import {
   type Episode,
+  getEarliestStartAt,
   isEndedBy,
   isStaleDelivery,
   mayBeEnded,
@@ -15,7 +16,6 @@ import {
   hasUnobservedClockChange,
 } from "../frame";
 import {
-  fallbackDelayMs,
   minuteMs,
   onTimeToleranceMs,
   remoteStopLimitMs,
@@ -103,12 +103,7 @@ function checkRingLength(context: CheckContext, episode: Episode) {
     (end, sound) => (sound.from <= end ? Math.max(end, sound.until) : end),
     first.until,
   );
-  // If the app dies as the ring starts, the timeout also covers the delay until the backstop sounds.
-  const earliestStartAt = first.from - fallbackDelayMs.android;
-  const { faults } = getInterval(context.frames, earliestStartAt, first.from);
-  const startAt = faults.includes("processDeath")
-    ? earliestStartAt
-    : first.from;
+  const startAt = getEarliestStartAt(context.frames, first);
   if (
     until - startAt >= ringTimeoutMs - onTimeToleranceMs ||
     until === context.trace.until

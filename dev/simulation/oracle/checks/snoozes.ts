@@ -1,4 +1,4 @@
-import { type Episode, mayBeEnded } from "../episodes";
+import { type Episode, getEarliestStartAt, mayBeEnded } from "../episodes";
 import {
   canRing,
   type CheckContext,
@@ -45,7 +45,7 @@ function listSnoozes(
   if (phone.isAndroid && !presses.some(({ at }) => at <= timeoutAt))
     snoozes.push({
       description: "unanswered alarm snoozes itself",
-      earliestAt: timeoutAt,
+      earliestAt: getEarliestStartAt(frames, sounds[0]) + ringTimeoutMs,
       latestAt: timeoutAt,
     });
 

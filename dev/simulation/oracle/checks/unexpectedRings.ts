@@ -1,5 +1,6 @@
 import {
   type Episode,
+  getEarliestStartAt,
   getTriggerInterval,
   isEndedBy,
   isStaleDelivery,
@@ -62,15 +63,25 @@ function findRepeatError(
     );
   if (isTimingUncertain) return null;
 
+  // iOS does not report when a permission was revoked, so the app must assume that the notification was silent.
+  const firstAppRun = sinceFirstSound.frames.find(
+    ({ at, isReconciled }) => at >= sounds[0].from && isReconciled,
+  );
+  if (
+    sounds[0].by === "notification" &&
+    firstAppRun?.device.isPermitted === false
+  )
+    return null;
+
   const lastPress = presses.at(-1);
-  const timeoutAt = sounds[0].from + ringTimeoutMs;
-  if (!lastPress && sound.from < timeoutAt) return null;
+  if (!lastPress && sound.from < sounds[0].from + ringTimeoutMs) return null;
   if (presses.length > maxSnoozeCount)
     return `it was snoozed more than ${maxSnoozeCount} times`;
 
   const snoozeMinutes = sinceFirstSound
     .listSchedules(sourceId)
     .flatMap(({ alarm }) => alarm?.snoozeMin ?? []);
+  const timeoutAt = getEarliestStartAt(frames, sounds[0]) + ringTimeoutMs;
   const earliestAt =
     (lastPress?.at ?? timeoutAt) + Math.min(...snoozeMinutes) * minuteMs;
   return sound.from < earliestAt - onTimeToleranceMs
