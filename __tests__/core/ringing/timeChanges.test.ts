@@ -182,3 +182,34 @@ describe("a shared alarm that is pinned far east while a phone is offline", () =
     expect(noticesOn(ben, "missed")).toEqual([]);
   });
 });
+
+describe("a ring that keeps its old time, which is on the phone's next date", () => {
+  it("is missed once, without a loop", async () => {
+    const { anna, ben, groupId } = await createFamily({
+      zone: "Pacific/Auckland",
+    });
+    const id = await addAlarm(anna, groupId, {
+      hour: 15,
+      zoneMode: "group",
+      groupZone: "Europe/Berlin",
+    });
+    await setOffline(ben);
+    await editAlarm(anna, id, { hour: 19, zoneMode: "local", groupZone: null });
+    await until(ben, "08:00");
+    await setOffline(ben, false);
+    ben.powerOff();
+    await until(ben, "16:00");
+    const maxStepCount = 100;
+    let stepCount = 0;
+    ben.app.fault = (call, moment) => {
+      if (call === "scheduler.records" && moment === "before") stepCount += 1;
+      if (stepCount === maxStepCount) ben.kill();
+    };
+
+    await act(ben, "powerOn");
+    await act(ben, "open");
+
+    expect(stepCount).toBeLessThan(maxStepCount);
+    expect(outcomes(ben)).toEqual(["phoneOff"]);
+  });
+});

@@ -157,6 +157,20 @@ function enterIfSettled(
   if (!state.ledger.occurrences[ring.id]) enter(draft, ring, now);
 }
 
+/** True if `slot` is recorded as missed and is too late to ring. A past kept slot can be due in every step. */
+function isAlreadyMissed(
+  { state, now }: Turn,
+  alarm: Alarm,
+  slot: Slot,
+): boolean {
+  const known = state.ledger.occurrences[alarmRingId(alarm.id, slot)];
+  return (
+    known?.state === "missed" &&
+    known.dueAt === slot.dueAt &&
+    now - slot.dueAt >= lateLimitMs
+  );
+}
+
 function advanceAlarm(turn: Turn, alarm: Alarm) {
   const { state, draft, now } = turn;
   const armed = state.ledger.alarms[alarm.id];
@@ -168,7 +182,7 @@ function advanceAlarm(turn: Turn, alarm: Alarm) {
   const { due, kept } = follow(turn, standing, armed?.awaited ?? null);
   standing.kept = kept;
   for (const slot of due.concat(proven(turn, standing)))
-    if (isOwed(state, standing, slot))
+    if (isOwed(state, standing, slot) && !isAlreadyMissed(turn, alarm, slot))
       enter(draft, alarmRing(state, alarm, slot), now);
 
   const { timing, held, spent } = standing;
