@@ -68,7 +68,7 @@ function listCauses(frames: Frame[], sound: Sound): Occurrence[] {
 }
 
 /** True if `sound` can have come from an OS entry that an interrupted change failed to remove. */
-function mayBeObsoleteEntry(
+export function mayBeObsoleteEntry(
   frames: Frame[],
   { sourceId, key, by, from }: Sound,
 ): boolean {

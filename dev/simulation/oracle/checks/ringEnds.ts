@@ -7,6 +7,7 @@ import {
   isEndedBy,
   isStaleDelivery,
   mayBeEnded,
+  mayBeObsoleteEntry,
 } from "../episodes";
 import {
   canRing,
@@ -15,6 +16,7 @@ import {
   getSchedules,
   hasUnobservedClockChange,
 } from "../frame";
+import { findArmedOccurrence } from "../schedule";
 import {
   minuteMs,
   onTimeToleranceMs,
@@ -117,11 +119,17 @@ function checkRingLength(context: CheckContext, episode: Episode) {
       ({ passedSec, overdueKeys }) =>
         passedSec !== undefined && overdueKeys.some((other) => other !== key),
     );
+  const isObsolete =
+    mayBeObsoleteEntry(context.frames, first) &&
+    !getSchedules(atEnd.lastFrame.schedules, sourceId).some((schedule) =>
+      findArmedOccurrence(schedule, key),
+    );
   const hasReason =
     presses.some(({ at }) => at <= until) ||
     atEnd.faults.includes("processDeath") ||
     !atEnd.frames.every(canRing) ||
     isNextPhaseDue ||
+    isObsolete ||
     hasUnobservedClockChange(getInterval(context.frames, first.from, until)) ||
     mayBeEnded(context.frames, { ...episode, causes }, until);
   if (!hasReason)

@@ -3,6 +3,7 @@ import {
   type Frame,
   getInterval,
   getSchedules,
+  initialFrame,
 } from "../frame";
 import type { PhoneTrace } from "../trace";
 
@@ -43,12 +44,15 @@ export function checkArmedReports({
   count,
   fail,
 }: CheckContext): void {
+  let { device } = initialFrame;
   for (const event of phone.events) {
+    if (event.type === "device") device = event.device;
     if (event.type !== "armedReport") continue;
-    const { lastFrame } = getInterval(frames, event.at);
+    // A permission can be revoked after the report, within the same instant.
+    const frame = { ...getInterval(frames, event.at).lastFrame, device };
     for (const alarmId of event.alarmIds) {
       count("checked: armed report is true");
-      if (!isArmed(phone, lastFrame, alarmId, event.osTargets, event.at))
+      if (!isArmed(phone, frame, alarmId, event.osTargets, event.at))
         fail(
           "false armed status",
           event.at,
