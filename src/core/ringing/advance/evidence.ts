@@ -136,7 +136,10 @@ function resetUnscheduledLateRing(turn: Turn, id: string) {
   if (ring?.state !== "ringing" || ring.lateMs === 0 || ring.snoozes > 0)
     return;
   const isListed = turn.listed.some(
-    (entry) => entry.kind === "ring" && entry.alert.target === id,
+    (entry) =>
+      entry.kind === "ring" &&
+      entry.alert.target === id &&
+      toSteady(turn.state, entry.at) <= ring.at + slackMs,
   );
   if (isListed) return;
   const at = ring.at - ring.lateMs;
