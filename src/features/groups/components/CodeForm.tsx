@@ -8,6 +8,7 @@ import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import { describeFailure } from "../../../core/failure";
 import { useCore } from "../../../hooks/useCore";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSubmit } from "../../../hooks/useSubmit";
 import { type Invitation, readInvitation } from "../services/membership";
 
@@ -21,11 +22,16 @@ export function CodeForm({ linkedCode, onFound }: CodeFormProps) {
   const { t } = useTranslation();
   const core = useCore();
   const form = useForm({ defaultValues: { code: linkedCode } });
-  const { busy, submit } = useSubmit(form, ({ code }) =>
-    readInvitation(core, code).then(onFound, (error: unknown) =>
-      form.setError("code", { message: describeFailure(t, error) }),
-    ),
-  );
+  const releaseLeaveGuard = useLeaveGuard(form.formState.isDirty);
+  const { busy, submit } = useSubmit(form, async ({ code }) => {
+    try {
+      const invitation = await readInvitation(core, code);
+      releaseLeaveGuard();
+      onFound(invitation);
+    } catch (error) {
+      form.setError("code", { message: describeFailure(t, error) });
+    }
+  });
 
   const lookUp = useEffectEvent(submit);
   useEffect(() => {
