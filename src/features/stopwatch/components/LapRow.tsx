@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { Digits } from "../../../components/Digits";
@@ -15,8 +15,19 @@ const fontSize = 17;
 /** The height of a row and its margin, at the default font scale. */
 export const lapRowHeight = touchSize + spacing.xs;
 
+/** Below this ratio of window width to font scale, the split and the total do not fit on one line. */
+const minScaledWidthForColumns = 240;
+
+/** The total and its column title wrap at the same width, so they stay aligned. */
+function useTotalCellStyle() {
+  const { width, fontScale } = useWindowDimensions();
+  const isWrapped = width / fontScale < minScaledWidthForColumns;
+  return [styles.timeCell, isWrapped && styles.wrappedCell];
+}
+
 export function LapColumnTitles() {
   const { t } = useTranslation();
+  const totalCellStyle = useTotalCellStyle();
   return (
     <View aria-hidden style={styles.titles}>
       <QuietText style={styles.numberCell}>
@@ -25,7 +36,7 @@ export function LapColumnTitles() {
       <QuietText style={styles.timeCell}>
         {t("stopwatch.columns.split")}
       </QuietText>
-      <QuietText style={styles.timeCell}>
+      <QuietText style={totalCellStyle}>
         {t("stopwatch.columns.total")}
       </QuietText>
     </View>
@@ -38,6 +49,7 @@ function LapTimes({
   color,
 }: Pick<Lap, "splitMs" | "totalMs"> & { color?: string }) {
   const colors = useColors();
+  const totalCellStyle = useTotalCellStyle();
   return (
     <>
       <Digits
@@ -52,7 +64,7 @@ function LapTimes({
       <Digits
         size={fontSize}
         color={colors.onSurfaceVariant}
-        style={styles.timeCell}
+        style={totalCellStyle}
         testID="lap-total"
       >
         {formatElapsedTime(totalMs)}
@@ -133,4 +145,5 @@ const styles = StyleSheet.create({
   },
   numberCell: { minWidth: "22%" },
   timeCell: { flexGrow: 1, minWidth: "38%", textAlign: "right" },
+  wrappedCell: { minWidth: "100%" },
 });
