@@ -116,12 +116,17 @@ test("the description and the probes need no token", async () => {
 
 for (const name of Object.keys(allowed)) {
   test(`${name} is open to those it should be, under both edit policies`, async () => {
-    const endsSession = name === "signOut" || name === "deleteProfile";
+    // The callers run concurrently, so they share profiles only if the route changes none.
+    const changesProfile = [
+      "updateProfile",
+      "signOut",
+      "deleteProfile",
+    ].includes(name);
     const sharedCast = await newCast();
     for (const policy of ["everyone", "admins"]) {
       await times(callers.length, async (index) => {
         const caller = callers[index];
-        const cast = endsSession ? await newCast() : sharedCast;
+        const cast = changesProfile ? await newCast() : sharedCast;
         const outcome = await tryAs(caller, name, policy, cast);
         assert.deepEqual(
           [policy, caller, outcome],
