@@ -153,9 +153,8 @@ export function mayBeEnded(
   { sourceId, sounds, causes }: Episode,
   until: number,
 ): boolean {
-  const schedules = getInterval(frames, sounds[0].from, until).listSchedules(
-    sourceId,
-  );
+  const startAt = getEarliestStartAt(frames, sounds[0]);
+  const schedules = getInterval(frames, startAt, until).listSchedules(sourceId);
   const isAnsweredAtNewTime = ({ alarm }: Schedule, { slot }: Occurrence) =>
     alarm?.answers.some(
       ({ date, wallTime }) => date === slot?.date && wallTime !== slot.wallTime,
