@@ -8,6 +8,7 @@ import { AppRegistry } from "react-native";
 import { fireTrigger, native, pressButton, runTask } from "./support/android";
 import { displayed, service, triggers } from "./support/nativeNotifee";
 import { heard } from "./support/nativeSound";
+import { mockOfflineGlobals } from "./support/offlineGlobals";
 
 // Every test here runs headless, so loading a screen or the city list fails it.
 jest.mock("react-native-paper", () => {
@@ -44,15 +45,7 @@ function reachNextRing() {
 
 // One offline phone in Berlin, whose app is never opened.
 beforeAll(async () => {
-  jest.useFakeTimers({
-    now: Date.parse("2027-01-11T05:00Z"),
-    doNotFake: ["nextTick", "setImmediate"],
-  });
-  jest.spyOn(global, "fetch").mockRejectedValue(new Error("offline"));
-  jest.spyOn(console, "warn");
-  global.WebSocket = class {
-    close() {}
-  };
+  mockOfflineGlobals();
   require("../../../../index");
   await runTask("ClockRequest", {
     action: "android.intent.action.SET_ALARM",

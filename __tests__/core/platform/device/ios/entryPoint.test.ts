@@ -7,6 +7,7 @@ import { saveAlarm } from "../../../../../src/features/alarms/services/alarms";
 import { createDraft } from "../../../../../src/features/alarms/services/draft";
 import { resetStore } from "../nativeStore";
 import { players } from "../support/nativeSound";
+import { mockOfflineGlobals } from "../support/offlineGlobals";
 import { application, emitSystemChange, flushPromises, native, setAppState } from "./support/ios";
 import { alarmKit, pressSnooze, pressStop } from "./support/nativeAlarmKit";
 import { deliverInForeground, deliverNotification, notificationCenter, pressNotification } from "./support/nativeNotifee";
@@ -44,15 +45,7 @@ async function saveDailyAlarm(alarmKitAuthorization) {
 
 // One offline iPhone in Berlin, launched in the background.
 beforeAll(async () => {
-  jest.useFakeTimers({
-    now: Date.parse("2027-01-11T05:00Z"),
-    doNotFake: ["nextTick", "setImmediate"],
-  });
-  jest.spyOn(global, "fetch").mockRejectedValue(new Error("offline"));
-  jest.spyOn(console, "warn");
-  global.WebSocket = class {
-    close() {}
-  };
+  mockOfflineGlobals();
   resetStore();
   const startApp = jest.spyOn(app, "startApp");
   require("../../../../../index");
