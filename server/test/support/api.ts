@@ -27,6 +27,13 @@ export function bearer(token) {
   return token ? { authorization: `Bearer ${token}` } : {};
 }
 
+/** Sync returns rows in the order of its query plan, which can change between two calls. */
+function sortRowsById(changes) {
+  for (const rows of Object.values(changes.rows))
+    rows.sort((a, b) => a.id.localeCompare(b.id));
+  return changes;
+}
+
 /** A caller. Every reply is checked against the contract. */
 export function client(url, token?) {
   async function attempt(name, input = {}, key?) {
@@ -60,7 +67,9 @@ export function client(url, token?) {
     outcome: async (name, input = {}, key?) =>
       (await attempt(name, input, key)).code,
     snapshot: async (groupId) =>
-      (await call("sync")).changes.find(({ group }) => group.id === groupId),
+      (await call("sync")).changes
+        .map(sortRowsById)
+        .find(({ group }) => group.id === groupId),
   };
 }
 
