@@ -77,7 +77,9 @@ create table records (
 );
 create index records_changes on records (group_id, revision)
   where collection <> 'activity';
-create index records_activity on records (group_id, revision)
+-- A group's events are scattered over the table, so a page of them is read from this index alone.
+-- An event is at most about 1 kB, and an index entry may have 2.7 kB.
+create index records_activity on records (group_id, revision) include (collection, id, data)
   where collection = 'activity';
 create index records_snapshot on records (group_id, ends_at)
   where collection <> 'activity' and data is not null;
