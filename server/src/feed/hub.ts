@@ -71,7 +71,9 @@ export function createHub(db: Database) {
   function deliver(notice: Notice): void {
     if ("message" in notice) {
       const text = Buffer.from(JSON.stringify(notice.message));
-      for (const socket of notice.to.flatMap(socketsOf)) socket.push(text);
+      for (const profileId of notice.to) {
+        for (const socket of socketsOf(profileId)) socket.push(text);
+      }
       return;
     }
     for (const socket of [...socketsOf(notice.profileId), ...signingIn]) {
