@@ -4,24 +4,24 @@ import { test } from "node:test";
 import { client, groupOf, signUp, times } from "./support/api.ts";
 import { alarmIn } from "./support/inputs.ts";
 import { connect, listenAs } from "./support/phone.ts";
-import { relayTo } from "./support/relay.ts";
+import { startDatabaseProxy } from "./support/proxy.ts";
 import { waitUntil, withServer } from "./support/server.ts";
 
 const server = withServer({ logLevel: "silent" });
 const statusOf = async (url) => (await fetch(url)).status;
 
-async function behindRelay(t) {
-  const relay = await relayTo(t, server.databaseUrl);
-  const { url } = await server.sibling(t, { databaseUrl: relay.url });
-  return { relay, url };
+async function startBehindProxy(t) {
+  const proxy = await startDatabaseProxy(t, server.databaseUrl);
+  const { url } = await server.sibling(t, { databaseUrl: proxy.url });
+  return { proxy, url };
 }
 
 test("without its database the server answers 503 and stays alive, then recovers", async (t) => {
-  const { relay, url } = await behindRelay(t);
+  const { proxy, url } = await startBehindProxy(t);
   const mia = await signUp(url);
   const { groupId } = await groupOf(mia);
 
-  relay.cut();
+  proxy.disable();
   assert.equal(await mia.outcome("sync"), "unavailable");
   assert.equal(await mia.outcome("putAlarm", alarmIn(groupId)), "unavailable");
   assert.deepEqual(
@@ -32,30 +32,30 @@ test("without its database the server answers 503 and stays alive, then recovers
   line.socket.send(mia.token);
   assert.equal(await line.closed(), 1013, "not the code of a refused token");
 
-  relay.mend();
+  proxy.enable();
   await waitUntil(async () => (await statusOf(`${url}/ready`)) === 200);
   assert.equal(await mia.outcome("putAlarm", alarmIn(groupId)), "ok");
 });
 
 test("once the feed reconnects, sockets are told to sync, or closed if they were signed out meanwhile", async (t) => {
-  const { relay, url } = await behindRelay(t);
+  const { proxy, url } = await startBehindProxy(t);
   const [mia, ben] = await times(2, () => signUp(server.url));
   const miaLine = await listenAs(client(url, mia.token));
   const benLine = await listenAs(client(url, ben.token));
 
-  relay.cut();
+  proxy.disable();
   await ben.call("signOut");
-  relay.mend();
+  proxy.enable();
   await miaLine.next("sync");
   assert.equal(await benLine.closed(), 4401);
 });
 
 test("a feed connection that dies without a word is replaced", async (t) => {
-  const { relay, url } = await behindRelay(t);
+  const { proxy, url } = await startBehindProxy(t);
   const mia = await signUp(server.url);
   const line = await listenAs(client(url, mia.token));
 
-  relay.silence();
+  proxy.discardTraffic();
   await line.next("sync");
   const { groupId } = await groupOf(mia);
   assert.equal((await line.next("changed")).groupId, groupId);
