@@ -1,7 +1,7 @@
-import { StyleSheet, type TextProps } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { fontFamily } from "../theme/fonts";
+import { useColors } from "../theme/theme";
 
 interface DigitsProps extends TextProps {
   size: number;
@@ -21,7 +21,9 @@ export function Digits({
   style,
   ...text
 }: DigitsProps) {
+  const colors = useColors();
   const font = {
+    color: color ?? colors.onSurface,
     fontSize: size,
     lineHeight: Math.ceil(size * 1.2),
     fontFamily: fontFamily[weight],
@@ -31,11 +33,11 @@ export function Digits({
       numberOfLines={1}
       allowFontScaling={size < fixedDigitSize}
       {...text}
-      style={[styles.digits, font, color ? { color } : null, style]}
+      style={[styles.digits, font, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  digits: { fontVariant: ["tabular-nums"], letterSpacing: 0 },
+  digits: { fontVariant: ["tabular-nums"], textAlign: "left" },
 });

@@ -51,8 +51,12 @@ export function Row({
   const colors = useColors();
   const dangerColor = danger ? colors.error : undefined;
   const label = description ? `${title}, ${description}` : title;
+  const isStatic = !onPress && !controls;
   const content = (
-    <View style={[styles.content, controls ? styles.beforeControls : null]}>
+    <View
+      style={[styles.content, controls ? styles.beforeControls : null]}
+      testID={isStatic ? testID : undefined}
+    >
       {typeof icon === "string" ? (
         <RowIcon name={icon} color={dangerColor ?? colors.onSurfaceVariant} />
       ) : (
@@ -74,6 +78,7 @@ export function Row({
       {mark}
     </View>
   );
+  if (isStatic) return content;
 
   return (
     <View style={styles.row}>

@@ -1,8 +1,10 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { FlatList, type FlatListProps, StyleSheet, View } from "react-native";
 
+import { memoise } from "../core/storage/selector";
 import { radius, spacing } from "../theme/spacing";
 import { useColors } from "../theme/theme";
+import { ListCell } from "./ListCell";
 import { QuietText } from "./QuietText";
 import { SectionTitle } from "./Section";
 
@@ -23,28 +25,37 @@ interface SectionItem extends Pick<ListSection, "title" | "note" | "apart"> {
   last: boolean;
 }
 
-function buildItems({ key, rows, ...section }: ListSection): SectionItem[] {
+// An unchanged `row` keeps its item, so that `ListCell` skips it.
+const createItem = memoise(
+  (
+    row: ReactElement,
+    sectionKey: string,
+    first: boolean,
+    last: boolean,
+    title?: string,
+    note?: string,
+    apart?: boolean,
+  ): SectionItem => ({ row, sectionKey, first, last, title, note, apart }),
+);
+
+function buildItems({ key, rows, title, note, apart }: ListSection) {
   return rows
     .filter((row) => row !== false)
-    .map((row, index, { length }) => ({
-      ...section,
-      sectionKey: key,
-      row,
-      first: index === 0,
-      last: index === length - 1,
-    }));
+    .map((row, index, { length }) =>
+      createItem(
+        row,
+        key,
+        index === 0,
+        index === length - 1,
+        title,
+        note,
+        apart,
+      ),
+    );
 }
 
-const SectionRow = memo(function SectionRowView({
-  title,
-  note,
-  apart,
-  row,
-  first,
-  last,
-}: SectionItem) {
+function SectionRow({ title, note, apart, row, first, last }: SectionItem) {
   const card = [
-    styles.slice,
     { backgroundColor: useColors().surface },
     first && styles.top,
     last && styles.bottom,
@@ -56,7 +67,7 @@ const SectionRow = memo(function SectionRowView({
       {last && note ? <QuietText style={styles.note}>{note}</QuietText> : null}
     </View>
   );
-});
+}
 
 const getItemKey = ({ sectionKey, row }: SectionItem) =>
   `${sectionKey}/${row.key}`;
@@ -81,12 +92,14 @@ export function SectionedList({
     <FlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={16}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       {...list}
       data={sections.flatMap((section) => (section ? buildItems(section) : []))}
       keyExtractor={getItemKey}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
   );
@@ -101,9 +114,13 @@ const styles = StyleSheet.create({
   line: { gap: spacing.sm },
   apart: { paddingBottom: spacing.sm },
   last: { paddingBottom: spacing.base },
-  slice: { overflow: "hidden" },
-  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  top: {
+    overflow: "hidden",
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   bottom: {
+    overflow: "hidden",
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },

@@ -5,6 +5,7 @@ import {
   type PressableProps,
   StyleSheet,
   View,
+  type ViewProps,
 } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Icon } from "react-native-paper";
@@ -43,23 +44,26 @@ function DeleteBackground() {
   );
 }
 
-interface SwipeToDeleteProps {
+interface SwipeToDeleteProps extends Pick<ViewProps, "style" | "testID"> {
   /** If the row is still mounted when the returned promise settles, it closes again. */
   onDelete(): unknown;
   disabled?: boolean;
-  /** Must have an opaque background. */
   children: ReactNode;
 }
 
 /**
- * For accessibility, the screen must also offer a delete button. ReanimatedSwipeable is too slow to
- * mount in a long list: it creates 11 shared values and 2 gestures per row.
+ * A card that a swipe to the left deletes. For accessibility, the screen must also offer a delete
+ * button. ReanimatedSwipeable is too slow to mount in a long list: it creates 11 shared values and
+ * 2 gestures per row.
  */
 export function SwipeToDelete({
   onDelete,
   disabled,
+  style,
+  testID,
   children,
 }: SwipeToDeleteProps) {
+  const backgroundColor = useColors().surface;
   const offsetX = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -96,9 +100,12 @@ export function SwipeToDelete({
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View style={styles.card}>
+      <View collapsable={false}>
         {isSwiping && <DeleteBackground />}
-        <Animated.View style={rowStyle}>
+        <Animated.View
+          style={[styles.card, { backgroundColor }, style, rowStyle]}
+          testID={testID}
+        >
           <SwipingContext value={isSwiping}>{children}</SwipingContext>
         </Animated.View>
       </View>
@@ -114,5 +121,6 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     justifyContent: "center",
     paddingRight: spacing.lg,
+    borderRadius: radius.card,
   },
 });

@@ -1,4 +1,10 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import {
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { radius, spacing, touchSize } from "../theme/spacing";
@@ -33,6 +39,7 @@ interface SwitchProps extends SwitchMarkProps {
   label: string;
   onChange(checked: boolean): void;
   testID: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The platform's switch takes touches only on its track, which is under 48 high. */
@@ -42,6 +49,7 @@ export function Switch({
   disabled,
   onChange,
   testID,
+  style,
 }: SwitchProps) {
   return (
     <Pressable
@@ -51,7 +59,7 @@ export function Switch({
       disabled={disabled}
       onPress={() => onChange(!checked)}
       testID={testID}
-      style={({ pressed }) => [styles.target, pressed && styles.dimmed]}
+      style={({ pressed }) => [styles.target, pressed && styles.dimmed, style]}
     >
       <SwitchMark checked={checked} disabled={disabled} />
     </Pressable>

@@ -73,3 +73,11 @@ test("typing in the label does not render the editor's options", async () => {
 
   expect(counts).toEqual({ SoundSection: 0 });
 });
+
+test("a mounted row follows a change of language", async () => {
+  const { phone, settle } = await renderOneAlarm();
+
+  await settle(() => phone.setLocale("de-DE"));
+
+  expect(screen.getByText("Täglich")).toBeOnTheScreen();
+});

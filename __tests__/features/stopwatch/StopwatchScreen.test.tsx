@@ -75,3 +75,9 @@ test("Undo restores the time and laps after Reset", async () => {
   expect(screen.getByTestId("stopwatch-digits")).toHaveTextContent("00:03.00");
   expect(screen.getAllByTestId("lap")).toHaveLength(2);
 });
+
+test("a mounted lap follows a change of language", async () => {
+  const { phone, settle } = await openWithTwoLaps();
+  await settle(() => phone.setLocale("de-DE"));
+  expect(screen.getByLabelText(/^Runde 1:/)).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import equal from "fast-deep-equal";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import {
   SwipePressable,
@@ -12,7 +12,7 @@ import { titleOf } from "../../../core/ringing/texts";
 import { localTime } from "../../../core/time/zones";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt } from "../../../hooks/useFeedback";
-import { radius, spacing } from "../../../theme/spacing";
+import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { RosterLine } from "../../roster/components/RosterLine";
 import { useAlarmToasts } from "../hooks/useAlarmToasts";
@@ -71,53 +71,51 @@ function AlarmRowBodyView({
     });
 
   return (
-    <SwipeToDelete onDelete={handleDelete} disabled={!isEditable}>
-      <View
-        style={[styles.card, { backgroundColor: colors.surface }]}
-        testID="alarm-row"
+    <SwipeToDelete
+      onDelete={handleDelete}
+      disabled={!isEditable}
+      testID="alarm-row"
+    >
+      <SwipePressable
+        role="button"
+        aria-label={accessibleName}
+        accessibilityActions={
+          isEditable ? [{ name: "delete", label: t("common.delete") }] : []
+        }
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === "delete") handleDelete();
+        }}
+        onPress={() => navigation.navigate("AlarmEdit", { alarmId })}
+        style={({ pressed }) => [
+          styles.summary,
+          pressed && { backgroundColor: colors.surfaceVariant },
+        ]}
+        testID="alarm-open"
       >
-        <SwipePressable
-          role="button"
-          aria-label={accessibleName}
-          accessibilityActions={
-            isEditable ? [{ name: "delete", label: t("common.delete") }] : []
-          }
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === "delete") handleDelete();
-          }}
-          onPress={() => navigation.navigate("AlarmEdit", { alarmId })}
-          style={({ pressed }) => [
-            styles.summary,
-            pressed && { backgroundColor: colors.surfaceVariant },
-          ]}
-          testID="alarm-open"
-        >
-          <AlarmSummary
-            description={description}
-            label={alarm.label}
-            groupName={groupName}
-            dimmed={isHeld || !(next ?? snooze)}
-          />
-          {messages.map((message) => (
-            <StatusLine key={message.icon} {...message} />
-          ))}
-        </SwipePressable>
-        <View style={styles.switch}>
-          <Switch
-            label={t(
-              alarm.groupId ? "alarms.switch.shared" : "alarms.switch.personal",
-              { time, label },
-            )}
-            checked={status.isSwitchedOn && !inactiveReason}
-            disabled={inactiveReason !== null}
-            onChange={handleSwitch}
-            testID="alarm-switch"
-          />
-        </View>
-        <SnoozeLine formatContext={formatContext} status={status} />
-        <ExceptionLines formatContext={formatContext} status={status} />
-        {alarm.groupId && <RosterLine alarmId={alarmId} />}
-      </View>
+        <AlarmSummary
+          description={description}
+          label={alarm.label}
+          groupName={groupName}
+          dimmed={isHeld || !(next ?? snooze)}
+        />
+        {messages.map((message) => (
+          <StatusLine key={message.icon} {...message} />
+        ))}
+      </SwipePressable>
+      <Switch
+        label={t(
+          alarm.groupId ? "alarms.switch.shared" : "alarms.switch.personal",
+          { time, label },
+        )}
+        checked={status.isSwitchedOn && !inactiveReason}
+        disabled={inactiveReason !== null}
+        onChange={handleSwitch}
+        style={styles.switch}
+        testID="alarm-switch"
+      />
+      <SnoozeLine formatContext={formatContext} status={status} />
+      <ExceptionLines formatContext={formatContext} status={status} />
+      {alarm.groupId && <RosterLine alarmId={alarmId} />}
     </SwipeToDelete>
   );
 }
@@ -133,7 +131,6 @@ export const AlarmRowBody = memo(AlarmRowBodyView, (previous, next) =>
 );
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, overflow: "hidden" },
   summary: {
     gap: spacing.xs,
     paddingHorizontal: spacing.base,

@@ -25,6 +25,7 @@ export function AlarmSummary({
 }: AlarmSummaryProps) {
   const colors = useColors();
   const color = dimmed ? colors.onSurfaceVariant : colors.onSurface;
+  const repeatText = <QuietText>{description.repeat}</QuietText>;
   return (
     <>
       <View style={styles.time}>
@@ -46,10 +47,14 @@ export function AlarmSummary({
           {label}
         </Text>
       ) : null}
-      <View style={styles.details}>
-        <QuietText>{description.repeat}</QuietText>
-        {groupName && <GroupBadge name={groupName} />}
-      </View>
+      {groupName ? (
+        <View style={styles.details}>
+          {repeatText}
+          <GroupBadge name={groupName} />
+        </View>
+      ) : (
+        repeatText
+      )}
       {description.nextRing && (
         <StatusLine icon="calendar-sync-outline" text={description.nextRing} />
       )}

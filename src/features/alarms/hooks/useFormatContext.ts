@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { minuteMs } from "../../../core/time/dates";
 import { useCore } from "../../../hooks/useCore";
 import { useFormat } from "../../../hooks/useFormat";
@@ -9,12 +7,13 @@ import type { FormatContext } from "../services/alarmText";
 
 /** Re-renders the caller every minute, which updates `now` for relative texts such as "Tomorrow". */
 export function useFormatContext(): FormatContext {
-  const { t } = useTranslation();
+  // `useTranslation` copies the i18n instance on each mount. `useFormat` already re-renders on a locale change.
+  const { i18n, time } = useCore();
   const format = useFormat();
-  const now = useNow(useCore().time.wall, { everyMs: minuteMs });
+  const now = useNow(time.wall, { everyMs: minuteMs });
   const phone = useSelector(({ live }) => ({
     zone: live.zone,
     firstWeekday: live.firstWeekday,
   }));
-  return { t, format, now, ...phone };
+  return { t: i18n.t, format, now, ...phone };
 }

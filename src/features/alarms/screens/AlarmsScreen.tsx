@@ -6,6 +6,7 @@ import { AddButton } from "../../../components/AddButton";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
+import { ListCell } from "../../../components/ListCell";
 import { Screen } from "../../../components/Screen";
 import { useSelector } from "../../../hooks/useSelector";
 import { floatingClearance, spacing } from "../../../theme/spacing";
@@ -56,6 +57,7 @@ export function AlarmsScreen() {
         data={alarmIds}
         keyExtractor={getKey}
         renderItem={renderAlarm}
+        CellRendererComponent={ListCell}
         initialNumToRender={7}
         // One row per frame keeps up with a fling, and leaves time for touches.
         maxToRenderPerBatch={1}

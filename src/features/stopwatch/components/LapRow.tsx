@@ -1,6 +1,7 @@
+import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { Digits } from "../../../components/Digits";
@@ -15,19 +16,17 @@ const fontSize = 17;
 /** The height of a row and its margin, at the default font scale. */
 export const lapRowHeight = touchSize + spacing.xs;
 
-/** Below this ratio of window width to font scale, the split and the total do not fit on one line. */
-const minScaledWidthForColumns = 240;
+interface LapLayoutProps {
+  /** Puts the total on a second line. */
+  isWrapped: boolean;
+}
 
-/** The total and its column title wrap at the same width, so they stay aligned. */
-function useTotalCellStyle() {
-  const { width, fontScale } = useWindowDimensions();
-  const isWrapped = width / fontScale < minScaledWidthForColumns;
+function getTotalCellStyle(isWrapped: boolean) {
   return [styles.timeCell, isWrapped && styles.wrappedCell];
 }
 
-export function LapColumnTitles() {
+export function LapColumnTitles({ isWrapped }: LapLayoutProps) {
   const { t } = useTranslation();
-  const totalCellStyle = useTotalCellStyle();
   return (
     <View aria-hidden style={styles.titles}>
       <QuietText style={styles.numberCell}>
@@ -36,20 +35,21 @@ export function LapColumnTitles() {
       <QuietText style={styles.timeCell}>
         {t("stopwatch.columns.split")}
       </QuietText>
-      <QuietText style={totalCellStyle}>
+      <QuietText style={getTotalCellStyle(isWrapped)}>
         {t("stopwatch.columns.total")}
       </QuietText>
     </View>
   );
 }
 
-function LapTimes({
-  splitMs,
-  totalMs,
-  color,
-}: Pick<Lap, "splitMs" | "totalMs"> & { color?: string }) {
+interface LapTimesProps extends LapLayoutProps {
+  splitMs: number;
+  totalMs: number;
+  color?: string;
+}
+
+function LapTimes({ splitMs, totalMs, color, isWrapped }: LapTimesProps) {
   const colors = useColors();
-  const totalCellStyle = useTotalCellStyle();
   return (
     <>
       <Digits
@@ -64,7 +64,7 @@ function LapTimes({
       <Digits
         size={fontSize}
         color={colors.onSurfaceVariant}
-        style={totalCellStyle}
+        style={getTotalCellStyle(isWrapped)}
         testID="lap-total"
       >
         {formatElapsedTime(totalMs)}
@@ -73,15 +73,25 @@ function LapTimes({
   );
 }
 
-function CurrentLapTimes({ startMs }: { startMs: number }) {
+function CurrentLapTimes({
+  startMs,
+  isWrapped,
+}: LapLayoutProps & { startMs: number }) {
   const totalMs = useElapsedMs(hundredthsIntervalMs);
   return (
-    <LapTimes splitMs={Math.max(0, totalMs - startMs)} totalMs={totalMs} />
+    <LapTimes
+      splitMs={Math.max(0, totalMs - startMs)}
+      totalMs={totalMs}
+      isWrapped={isWrapped}
+    />
   );
 }
 
 /** The lap in progress, which follows `previousLap`. */
-export function CurrentLapRow({ previousLap }: { previousLap: Lap }) {
+export function CurrentLapRow({
+  previousLap,
+  isWrapped,
+}: LapLayoutProps & { previousLap: Lap }) {
   const colors = useColors();
   return (
     <View
@@ -89,16 +99,25 @@ export function CurrentLapRow({ previousLap }: { previousLap: Lap }) {
       style={[styles.row, { backgroundColor: colors.secondaryContainer }]}
       testID="current-lap"
     >
-      <View style={styles.numberCell}>
-        <Digits size={fontSize}>{String(previousLap.number + 1)}</Digits>
-      </View>
-      <CurrentLapTimes startMs={previousLap.totalMs} />
+      <Digits size={fontSize} style={styles.numberCell}>
+        {String(previousLap.number + 1)}
+      </Digits>
+      <CurrentLapTimes startMs={previousLap.totalMs} isWrapped={isWrapped} />
     </View>
   );
 }
 
-export const LapRow = memo(function CompletedLapRow(lap: Lap) {
-  const { t } = useTranslation();
+export interface LapRowProps extends LapLayoutProps {
+  lap: Lap;
+  /** A prop, because `useTranslation` copies the i18n instance on each mount. */
+  t: TFunction;
+}
+
+export const LapRow = memo(function CompletedLapRow({
+  lap,
+  t,
+  isWrapped,
+}: LapRowProps) {
   const colors = useColors();
   const { number, splitMs, totalMs, rank } = lap;
   const color = rank
@@ -112,15 +131,24 @@ export const LapRow = memo(function CompletedLapRow(lap: Lap) {
       style={[styles.row, { backgroundColor: colors.surface }]}
       testID="lap"
     >
-      <View style={styles.numberCell}>
-        <Digits size={fontSize}>{String(number)}</Digits>
-        {rank && (
+      {rank ? (
+        <View style={styles.numberCell}>
+          <Digits size={fontSize}>{String(number)}</Digits>
           <Text variant="labelMedium" style={{ color }}>
             {t(`stopwatch.ranks.${rank}`)}
           </Text>
-        )}
-      </View>
-      <LapTimes splitMs={splitMs} totalMs={totalMs} color={color} />
+        </View>
+      ) : (
+        <Digits size={fontSize} style={styles.numberCell}>
+          {String(number)}
+        </Digits>
+      )}
+      <LapTimes
+        splitMs={splitMs}
+        totalMs={totalMs}
+        color={color}
+        isWrapped={isWrapped}
+      />
     </View>
   );
 });

@@ -6,7 +6,7 @@ import { SwipeToDelete } from "../../../components/SwipeToDelete";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt, useToast } from "../../../hooks/useFeedback";
 import type { WorldClock } from "../../../models/WorldClock";
-import { radius, spacing } from "../../../theme/spacing";
+import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { deleteWorldClock, moveWorldClock } from "../services/worldClocks";
 import { CityTime } from "./CityTime";
@@ -36,52 +36,47 @@ export function CityCard({ clock, editing, isFirst, isLast }: CityCardProps) {
     );
 
   return (
-    <SwipeToDelete onDelete={deleteCity}>
+    <SwipeToDelete onDelete={deleteCity} style={styles.card} testID="city">
       <View
-        style={[styles.card, { backgroundColor: colors.surface }]}
-        testID="city"
+        accessible
+        tabIndex={0}
+        accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === "delete" && deleteCity()
+        }
       >
-        <View
-          accessible
-          tabIndex={0}
-          accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === "delete" && deleteCity()
-          }
-        >
-          <CityTime clock={clock} />
-        </View>
-        {editing && (
-          <View style={styles.buttons}>
-            {(["up", "down"] as const).map((direction) => (
-              <IconButton
-                key={direction}
-                icon={`arrow-${direction}`}
-                label={t(`worldClock.move.${direction}`, { city })}
-                color={colors.onSecondaryContainer}
-                fill={colors.secondaryContainer}
-                disabled={direction === "up" ? isFirst : isLast}
-                onPress={() =>
-                  attempt(() =>
-                    moveWorldClock(core, clock.id, direction === "up" ? -1 : 1),
-                  )
-                }
-                testID={`city-${direction}`}
-              />
-            ))}
-            <View style={styles.end}>
-              <IconButton
-                icon="delete-outline"
-                label={t("worldClock.delete", { city })}
-                color={colors.onErrorContainer}
-                fill={colors.errorContainer}
-                onPress={deleteCity}
-                testID="city-delete"
-              />
-            </View>
-          </View>
-        )}
+        <CityTime clock={clock} />
       </View>
+      {editing && (
+        <View style={styles.buttons}>
+          {(["up", "down"] as const).map((direction) => (
+            <IconButton
+              key={direction}
+              icon={`arrow-${direction}`}
+              label={t(`worldClock.move.${direction}`, { city })}
+              color={colors.onSecondaryContainer}
+              fill={colors.secondaryContainer}
+              disabled={direction === "up" ? isFirst : isLast}
+              onPress={() =>
+                attempt(() =>
+                  moveWorldClock(core, clock.id, direction === "up" ? -1 : 1),
+                )
+              }
+              testID={`city-${direction}`}
+            />
+          ))}
+          <View style={styles.end}>
+            <IconButton
+              icon="delete-outline"
+              label={t("worldClock.delete", { city })}
+              color={colors.onErrorContainer}
+              fill={colors.errorContainer}
+              onPress={deleteCity}
+              testID="city-delete"
+            />
+          </View>
+        </View>
+      )}
     </SwipeToDelete>
   );
 }
@@ -91,7 +86,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.base,
     paddingTop: spacing.md,
-    borderRadius: radius.card,
   },
   buttons: { flexDirection: "row", gap: spacing.sm },
   end: { marginLeft: "auto" },
