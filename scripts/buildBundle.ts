@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
+type PlatformName = "android" | "ios";
+
 export interface Bundle {
   scriptPath: string;
   bytecodePath: string;
@@ -19,22 +21,34 @@ const compilerPath = path.resolve(
   compilerPaths[process.platform] ?? "linux64-bin/hermesc",
 );
 
+/** Gradle's default `hermesFlags`, and Xcode's flags when the build phase sets `SOURCEMAP_FILE`. */
+export const defaultHermesFlags = ["-O", "-output-source-map"];
+
+/** Returns the flags that the release build of `platform` passes to hermesc. */
+export function getHermesFlags(platform: PlatformName): string[] {
+  if (platform === "ios") return defaultHermesFlags;
+  const gradleText = readFileSync("android/app/build.gradle", "utf8");
+  const flagList = /^\s*hermesFlags = (\[[^\]]*\])/m.exec(gradleText)?.[1];
+  return flagList ? JSON.parse(flagList) : defaultHermesFlags;
+}
+
 function runCommand(command: string, args: string[]): void {
   execFileSync(command, args, { stdio: ["ignore", "ignore", "inherit"] });
 }
 
-/** Compiles with the flags of a release build, and returns the size of `bytecodePath` in bytes. */
+/** Compiles `scriptPath` with `hermesFlags`, and returns the size of `bytecodePath` in bytes. */
 export function compileBytecode(
   scriptPath: string,
   bytecodePath: string,
+  hermesFlags: string[],
 ): number {
-  const flags = ["-w", "-O", "-emit-binary", "-output-source-map"];
+  const flags = ["-w", "-emit-binary", ...hermesFlags];
   runCommand(compilerPath, [...flags, "-out", bytecodePath, scriptPath]);
   return statSync(bytecodePath).size;
 }
 
 /** Writes the release bundle of `platform`, its source map and its Hermes bytecode to dist/. */
-export function buildBundle(platform: "android" | "ios"): Bundle {
+export function buildBundle(platform: PlatformName): Bundle {
   const scriptPath = `dist/${platform}.bundle`;
   const sourceMapPath = `${scriptPath}.map`;
   const bytecodePath = `dist/${platform}.hbc`;
@@ -55,7 +69,11 @@ export function buildBundle(platform: "android" | "ios"): Bundle {
   return {
     scriptPath,
     bytecodePath,
-    bytecodeBytes: compileBytecode(scriptPath, bytecodePath),
+    bytecodeBytes: compileBytecode(
+      scriptPath,
+      bytecodePath,
+      getHermesFlags(platform),
+    ),
     sourcePaths: sources.map((source) =>
       path.relative(".", source).replaceAll(path.sep, "/"),
     ),
