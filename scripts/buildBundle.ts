@@ -2,8 +2,6 @@ import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
-type PlatformName = "android" | "ios";
-
 export interface Bundle {
   scriptPath: string;
   bytecodePath: string;
@@ -21,34 +19,22 @@ const compilerPath = path.resolve(
   compilerPaths[process.platform] ?? "linux64-bin/hermesc",
 );
 
-/** Gradle's default `hermesFlags`, and Xcode's flags when the build phase sets `SOURCEMAP_FILE`. */
-export const defaultHermesFlags = ["-O", "-output-source-map"];
-
-/** Returns the flags that the release build of `platform` passes to hermesc. */
-export function getHermesFlags(platform: PlatformName): string[] {
-  if (platform === "ios") return defaultHermesFlags;
-  const gradleText = readFileSync("android/app/build.gradle", "utf8");
-  const flagList = /^\s*hermesFlags = (\[[^\]]*\])/m.exec(gradleText)?.[1];
-  return flagList ? JSON.parse(flagList) : defaultHermesFlags;
-}
-
 function runCommand(command: string, args: string[]): void {
   execFileSync(command, args, { stdio: ["ignore", "ignore", "inherit"] });
 }
 
-/** Compiles `scriptPath` with `hermesFlags`, and returns the size of `bytecodePath` in bytes. */
+/** Compiles with the flags of a release build, and returns the size of `bytecodePath` in bytes. */
 export function compileBytecode(
   scriptPath: string,
   bytecodePath: string,
-  hermesFlags: string[],
 ): number {
-  const flags = ["-w", "-emit-binary", ...hermesFlags];
+  const flags = ["-w", "-O", "-emit-binary", "-output-source-map"];
   runCommand(compilerPath, [...flags, "-out", bytecodePath, scriptPath]);
   return statSync(bytecodePath).size;
 }
 
 /** Writes the release bundle of `platform`, its source map and its Hermes bytecode to dist/. */
-export function buildBundle(platform: PlatformName): Bundle {
+export function buildBundle(platform: "android" | "ios"): Bundle {
   const scriptPath = `dist/${platform}.bundle`;
   const sourceMapPath = `${scriptPath}.map`;
   const bytecodePath = `dist/${platform}.hbc`;
@@ -69,11 +55,7 @@ export function buildBundle(platform: PlatformName): Bundle {
   return {
     scriptPath,
     bytecodePath,
-    bytecodeBytes: compileBytecode(
-      scriptPath,
-      bytecodePath,
-      getHermesFlags(platform),
-    ),
+    bytecodeBytes: compileBytecode(scriptPath, bytecodePath),
     sourcePaths: sources.map((source) =>
       path.relative(".", source).replaceAll(path.sep, "/"),
     ),
