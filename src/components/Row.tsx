@@ -51,58 +51,60 @@ export function Row({
   const colors = useColors();
   const dangerColor = danger ? colors.error : undefined;
   const label = description ? `${title}, ${description}` : title;
-  const isStatic = !onPress && !controls;
+  const titleColor = disabled
+    ? colors.onSurfaceVariant
+    : (dangerColor ?? colors.onSurface);
+  const texts = (
+    <>
+      <Text variant="bodyLarge" style={{ color: titleColor }}>
+        {title}
+      </Text>
+      {description ? <QuietText>{description}</QuietText> : null}
+    </>
+  );
+  const hasColumns = Boolean(icon || mark);
+  const hasControls = Boolean(controls);
   const content = (
     <View
-      style={[styles.content, controls ? styles.beforeControls : null]}
-      testID={isStatic ? testID : undefined}
+      style={[
+        styles.content,
+        hasColumns && styles.columns,
+        hasControls && styles.beforeControls,
+      ]}
+      testID={onPress ? undefined : testID}
     >
       {typeof icon === "string" ? (
         <RowIcon name={icon} color={dangerColor ?? colors.onSurfaceVariant} />
       ) : (
         icon
       )}
-      <View style={styles.fill}>
-        <Text
-          variant="bodyLarge"
-          style={{
-            color: disabled
-              ? colors.onSurfaceVariant
-              : (dangerColor ?? colors.onSurface),
-          }}
-        >
-          {title}
-        </Text>
-        {description ? <QuietText>{description}</QuietText> : null}
-      </View>
+      {hasColumns ? <View style={styles.fill}>{texts}</View> : texts}
       {mark}
     </View>
   );
-  if (isStatic) return content;
+  const body = onPress ? (
+    <TouchableRipple
+      role={role}
+      // An explicit label must contain all visible text, including an avatar's initial.
+      // Such a row takes its name from its content instead, which skips the avatar.
+      aria-label={isValidElement(icon) ? undefined : label}
+      aria-checked={checked}
+      aria-expanded={expanded}
+      disabled={disabled}
+      onPress={() => onPress()}
+      testID={testID}
+    >
+      {content}
+    </TouchableRipple>
+  ) : (
+    content
+  );
+  if (!hasControls) return body;
 
   return (
     <View style={styles.row}>
-      {onPress ? (
-        <TouchableRipple
-          role={role}
-          // An explicit label must contain all visible text, including an avatar's initial.
-          // Such a row takes its name from its content instead, which skips the avatar.
-          aria-label={isValidElement(icon) ? undefined : label}
-          aria-checked={checked}
-          aria-expanded={expanded}
-          disabled={disabled}
-          onPress={() => onPress()}
-          testID={testID}
-          style={styles.fill}
-        >
-          {content}
-        </TouchableRipple>
-      ) : (
-        <View style={styles.fill} testID={testID}>
-          {content}
-        </View>
-      )}
-      {controls ? <View style={styles.controls}>{controls}</View> : null}
+      <View style={styles.fill}>{body}</View>
+      <View style={styles.controls}>{controls}</View>
     </View>
   );
 }
@@ -157,12 +159,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
     minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.base,
+    justifyContent: "center",
     paddingHorizontal: spacing.base,
     paddingVertical: spacing.sm,
   },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.base },
   beforeControls: { paddingRight: spacing.xs },
   controls: {
     flexDirection: "row",

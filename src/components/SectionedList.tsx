@@ -61,11 +61,22 @@ function SectionRow({ title, note, apart, row, first, last }: SectionItem) {
     last && styles.bottom,
   ];
   return (
-    <View style={[styles.line, apart && styles.apart, last && styles.last]}>
-      {first && title ? <SectionTitle>{title}</SectionTitle> : null}
-      <View style={!apart && card}>{row}</View>
+    <>
+      {first && title ? (
+        <View style={styles.title}>
+          <SectionTitle>{title}</SectionTitle>
+        </View>
+      ) : null}
+      <View
+        style={[
+          apart ? !last && styles.apart : card,
+          last && !note && styles.last,
+        ]}
+      >
+        {row}
+      </View>
       {last && note ? <QuietText style={styles.note}>{note}</QuietText> : null}
-    </View>
+    </>
   );
 }
 
@@ -111,9 +122,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.base,
     paddingTop: spacing.sm,
   },
-  line: { gap: spacing.sm },
-  apart: { paddingBottom: spacing.sm },
-  last: { paddingBottom: spacing.base },
+  title: { marginBottom: spacing.sm },
+  apart: { marginBottom: spacing.sm },
+  last: { marginBottom: spacing.base },
   top: {
     overflow: "hidden",
     borderTopLeftRadius: radius.card,
@@ -124,5 +135,9 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  note: { marginHorizontal: spacing.xs },
+  note: {
+    marginTop: spacing.sm,
+    marginBottom: spacing.base,
+    marginHorizontal: spacing.xs,
+  },
 });
