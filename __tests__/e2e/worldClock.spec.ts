@@ -45,6 +45,25 @@ test("cities can be searched, added and reordered offline", async ({
   await phone.look("world-clock-editing");
 });
 
+test("a new query scrolls the results back to the first city", async ({
+  stage,
+}) => {
+  const phone = await stage.openPhone();
+  await phone.getByTestId("tab-WorldClock").click();
+  await phone.getByTestId("city-add").click();
+  const firstResult = phone.getByTestId("city-result").first();
+  await firstResult.hover();
+  await expect(async () => {
+    await phone.mouse.wheel(0, 300);
+    await expect(firstResult).not.toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await phone.getByTestId("city-query").fill("india");
+
+  await expect(firstResult).toContainText("India");
+  await expect(firstResult).toBeInViewport();
+});
+
 test("a swipe deletes a city and Undo restores it at the same index", async ({
   stage,
 }) => {

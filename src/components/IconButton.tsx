@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, TouchableRipple } from "react-native-paper";
 
@@ -15,7 +16,8 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+/** With a stable `onPress`, it skips its parent's renders. Paper recomputes the ripple's colours in each. */
+export const IconButton = memo(function IconButtonView({
   icon,
   label,
   onPress,
@@ -48,7 +50,7 @@ export function IconButton({
       />
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

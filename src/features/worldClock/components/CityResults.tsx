@@ -1,7 +1,7 @@
 import { resolveZone } from "@social-clock/contract";
-import { memo, useMemo } from "react";
+import { memo, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 
 import { EmptyState } from "../../../components/EmptyState";
 import { Row } from "../../../components/Row";
@@ -12,16 +12,17 @@ import { type City, getCity } from "../services/cities";
 
 interface CityResultProps {
   cityIndex: number;
+  locale: string;
   onPick(city: City): void;
 }
 
 const CityResult = memo(function CityResultRow({
   cityIndex,
+  locale,
   onPick,
 }: CityResultProps) {
-  const { i18n } = useTranslation();
   const format = useFormat();
-  const city = getCity(cityIndex, i18n.language);
+  const city = getCity(cityIndex, locale);
   const { zoneTime } = useLocalTime(city.zone);
   const details = [
     city.state,
@@ -38,6 +39,12 @@ const CityResult = memo(function CityResultRow({
   );
 });
 
+/** At the default font scale. */
+const rowHeight = 60;
+
+/** Keying by `index` lets a new query update the mounted rows instead of replacing them. */
+const getRowKey = (_cityIndex: number, index: number) => String(index);
+
 interface CityResultsProps {
   query: string;
   searchCities(query: string): number[];
@@ -49,18 +56,32 @@ export const CityResults = memo(function CityResultList({
   searchCities,
   onPick,
 }: CityResultsProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const windowHeight = useWindowDimensions().height;
+  const listRef = useRef<FlatList<number>>(null);
+  const scrollOffset = useRef(0);
   const cityIndexes = useMemo(() => searchCities(query), [searchCities, query]);
+  useEffect(() => {
+    if (scrollOffset.current > 0)
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
     <FlatList
-      // Remounting resets the scroll offset and limits the first render to `initialNumToRender` rows.
-      key={query}
+      ref={listRef}
       data={cityIndexes}
-      keyExtractor={String}
-      renderItem={({ item }) => <CityResult cityIndex={item} onPick={onPick} />}
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
+      keyExtractor={getRowKey}
+      renderItem={({ item }) => (
+        <CityResult cityIndex={item} locale={i18n.language} onPick={onPick} />
+      )}
+      // These rows render with the deferred `query`, in slices. React cannot interrupt a later batch.
+      initialNumToRender={Math.ceil(windowHeight / rowHeight)}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       windowSize={3}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.results}
@@ -71,6 +92,7 @@ export const CityResults = memo(function CityResultList({
           body={t("worldClock.search.hint")}
         />
       }
+      testID="city-results"
     />
   );
 });

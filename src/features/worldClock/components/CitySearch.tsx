@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "react-native-paper";
@@ -20,8 +20,9 @@ export function CitySearch({ onPick }: CitySearchProps) {
   const colors = useColors();
   const searchCities = useMemo(createCitySearch, []);
   const [query, setQuery] = useState("");
-  // The results render at low priority, so the next key press can interrupt them.
+  // The results and the clear button render at low priority, so the next key press can interrupt them.
   const deferredQuery = useDeferredValue(query);
+  const clearQuery = useCallback(() => setQuery(""), []);
 
   function pickOnlyMatch() {
     const [firstIndex, secondIndex] = searchCities(query);
@@ -49,11 +50,11 @@ export function CitySearch({ onPick }: CitySearchProps) {
           style={[styles.input, { color: colors.onSurface }]}
           testID="city-query"
         />
-        {query !== "" && (
+        {deferredQuery !== "" && (
           <IconButton
             icon="close"
             label={t("worldClock.search.clear")}
-            onPress={() => setQuery("")}
+            onPress={clearQuery}
             testID="city-query-clear"
           />
         )}
