@@ -45,6 +45,9 @@ const OptionSections = memo(function OptionSectionList({
   );
 }, isEqual);
 
+const MemoizedWeekdaySelector = memo(WeekdaySelector, isEqual);
+const MemoizedTextField = memo(TextField<Draft, Draft>);
+
 function AlarmEditor({ route }: ScreenProps<"AlarmEdit">) {
   const { t } = useTranslation();
   const form = useAlarmForm(route.params);
@@ -112,8 +115,10 @@ function AlarmEditor({ route }: ScreenProps<"AlarmEdit">) {
         </Callout>
       )}
       <TimeCard {...fieldProps} draft={preview} alarm={status?.alarm} />
-      {!draft.date && !draft.rotation && <WeekdaySelector {...fieldProps} />}
-      <TextField
+      {!draft.date && !draft.rotation && (
+        <MemoizedWeekdaySelector {...fieldProps} />
+      )}
+      <MemoizedTextField
         control={form.control}
         name="label"
         label={t("alarms.edit.label")}
