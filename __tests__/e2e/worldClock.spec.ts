@@ -52,11 +52,11 @@ test("a new query scrolls the results back to the first city", async ({
   await phone.getByTestId("tab-WorldClock").click();
   await phone.getByTestId("city-add").click();
   const firstResult = phone.getByTestId("city-result").first();
-  await firstResult.hover();
-  await expect(async () => {
-    await phone.mouse.wheel(0, 300);
-    await expect(firstResult).not.toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  await expect(firstResult).toBeInViewport();
+  await phone
+    .getByTestId("city-results")
+    .evaluate((list) => list.scrollTo(0, list.scrollHeight));
+  await expect(firstResult).not.toBeInViewport();
 
   await phone.getByTestId("city-query").fill("india");
 

@@ -1,46 +1,14 @@
-import { resolveZone } from "@social-clock/contract";
-import { memo, useEffect, useMemo, useRef } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 
 import { EmptyState } from "../../../components/EmptyState";
-import { Row } from "../../../components/Row";
+import { minuteMs } from "../../../core/time/dates";
 import { useFormat } from "../../../hooks/useFormat";
 import { spacing } from "../../../theme/spacing";
 import { useLocalTime } from "../hooks/useLocalTime";
-import { type City, getCity } from "../services/cities";
-
-interface CityResultProps {
-  cityIndex: number;
-  locale: string;
-  onPick(city: City): void;
-}
-
-const CityResult = memo(function CityResultRow({
-  cityIndex,
-  locale,
-  onPick,
-}: CityResultProps) {
-  const format = useFormat();
-  const city = getCity(cityIndex, locale);
-  const { zoneTime } = useLocalTime(city.zone);
-  const details = [
-    city.state,
-    city.country,
-    resolveZone(city.zone) && format.time(zoneTime),
-  ];
-  return (
-    <Row
-      title={city.name}
-      description={details.filter(Boolean).join(" · ")}
-      onPress={() => onPick(city)}
-      testID="city-result"
-    />
-  );
-});
-
-/** At the default font scale. */
-const rowHeight = 60;
+import type { City } from "../services/cities";
+import { CityResult, cityResultHeight } from "./CityResult";
 
 /** Keying by `index` lets a new query update the mounted rows instead of replacing them. */
 const getRowKey = (_cityIndex: number, index: number) => String(index);
@@ -57,14 +25,20 @@ export const CityResults = memo(function CityResultList({
   onPick,
 }: CityResultsProps) {
   const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const { now } = useLocalTime();
   const windowHeight = useWindowDimensions().height;
-  const listRef = useRef<FlatList<number>>(null);
-  const scrollOffset = useRef(0);
   const cityIndexes = useMemo(() => searchCities(query), [searchCities, query]);
+
+  const listRef = useRef<FlatList<number>>(null);
+  // The `query` at the last scroll event, or null while the offset is 0.
+  const [scrolledQuery, setScrolledQuery] = useState<string | null>(null);
+  const isScrolled = scrolledQuery !== null;
+  const isOffsetStale = isScrolled && scrolledQuery !== query;
   useEffect(() => {
-    if (scrollOffset.current > 0)
+    if (isOffsetStale)
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [isOffsetStale]);
 
   return (
     <FlatList
@@ -72,16 +46,22 @@ export const CityResults = memo(function CityResultList({
       data={cityIndexes}
       keyExtractor={getRowKey}
       renderItem={({ item }) => (
-        <CityResult cityIndex={item} locale={i18n.language} onPick={onPick} />
+        <CityResult
+          cityIndex={item}
+          locale={i18n.language}
+          format={format}
+          minuteStart={now - (now % minuteMs)}
+          onPick={onPick}
+        />
       )}
-      // These rows render with the deferred `query`, in slices. React cannot interrupt a later batch.
-      initialNumToRender={Math.ceil(windowHeight / rowHeight)}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      windowSize={3}
-      onScroll={({ nativeEvent }) => {
-        scrollOffset.current = nativeEvent.contentOffset.y;
-      }}
+      // These rows render with the deferred `query`, in slices. React cannot interrupt a later
+      // batch, so the other rows wait for a scroll.
+      initialNumToRender={Math.ceil(windowHeight / cityResultHeight)}
+      windowSize={isScrolled ? 3 : 1}
+      maxToRenderPerBatch={4}
+      onScroll={({ nativeEvent }) =>
+        setScrolledQuery(nativeEvent.contentOffset.y > 0 ? query : null)
+      }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.results}

@@ -6,6 +6,7 @@ import { useSelector } from "../../../hooks/useSelector";
 
 /** The current time in `zone` and in the device's zone. Re-renders the caller once per minute. */
 export function useLocalTime(zone?: string): {
+  now: number;
   deviceTime: LocalTime;
   zoneTime: LocalTime;
 } {
@@ -16,6 +17,7 @@ export function useLocalTime(zone?: string): {
   }));
   const now = useNow(useCore().time.wall, { everyMs: minuteMs });
   return {
+    now,
     deviceTime: localTime(now, deviceZone),
     zoneTime: localTime(now, zone ?? deviceZone),
   };
