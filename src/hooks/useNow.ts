@@ -1,6 +1,7 @@
 import { useStore } from "jotai";
-import { useContext, useEffect, useReducer } from "react";
+import { startTransition, useContext, useEffect, useReducer } from "react";
 
+import { minuteMs } from "../core/time/dates";
 import { useCore } from "./useCore";
 import { OnScreenContext } from "./useOnScreen";
 
@@ -26,12 +27,15 @@ export function useNow(
     if (everyMs === null) return undefined;
     const previousTickAt = from + Math.floor((now - from) / everyMs) * everyMs;
     const nextTickAt = previousTickAt + everyMs;
+    // Every row of a list ticks at the same minute. In a transition, React renders them in slices.
+    const handleTick =
+      everyMs < minuteMs ? rerender : () => startTransition(rerender);
     let cancelTick: (() => void) | undefined;
 
     function scheduleTick() {
       cancelTick?.();
       if (atoms.get(onScreenAtom))
-        cancelTick = clock.after(Math.max(0, nextTickAt - read()), rerender);
+        cancelTick = clock.after(Math.max(0, nextTickAt - read()), handleTick);
     }
 
     scheduleTick();
