@@ -50,7 +50,7 @@ export function LapList({ laps }: { laps: Lap[] }) {
       // Known heights allow a jump to any offset. Enlarged text can wrap, so those rows are measured.
       getItemLayout={fontScale <= 1 ? getLapLayout : undefined}
       initialNumToRender={12}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={5}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       tabIndex={0}
