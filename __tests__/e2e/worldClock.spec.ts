@@ -53,9 +53,9 @@ test("a new query scrolls the results back to the first city", async ({
   await phone.getByTestId("city-add").click();
   const firstResult = phone.getByTestId("city-result").first();
   await expect(firstResult).toBeInViewport();
-  await phone
-    .getByTestId("city-results")
-    .evaluate((list) => list.scrollTo(0, list.scrollHeight));
+  await phone.getByTestId("city-results").evaluate((list) => {
+    list.scrollTop = list.scrollHeight;
+  });
   await expect(firstResult).not.toBeInViewport();
 
   await phone.getByTestId("city-query").fill("india");
