@@ -9,22 +9,6 @@
   scrollbar-width: none;
 }
 
-/*
- * react-native-web makes a scroll view a flex container. Chromium then lays out its content twice,
- * with an indefinite and a definite height, and each pass invalidates every row's cached layout.
- * As a block it lays out only the changed rows, as Yoga does on a phone.
- */
-#screen [data-testid="alarm-list"],
-#screen [data-testid="city-results"],
-#screen [data-testid="feed"],
-#screen [data-testid="laps"] {
-  display: block;
-
-  > * {
-    min-height: 100%;
-  }
-}
-
 .home {
   display: flex;
   flex: 1;
