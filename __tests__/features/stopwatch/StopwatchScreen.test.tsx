@@ -47,6 +47,26 @@ test("a tick re-renders only the digits", async () => {
   });
 });
 
+test("a new lap does not re-render an unchanged lap", async () => {
+  const { advance, press } = await openWithTwoLaps();
+  const previousProps = screen.getByLabelText(/^Lap 1:/).props;
+
+  await advance(1500);
+  await press("stopwatch-lap");
+
+  const hasRendered = screen.getByLabelText(/^Lap 1:/).props !== previousProps;
+  expect(hasRendered).toBe(false);
+});
+
+test("the Fastest label moves from a mounted lap to a shorter one", async () => {
+  const { advance, press } = await openWithTwoLaps();
+
+  await advance(500);
+  await press("stopwatch-lap");
+
+  expect(screen.getByLabelText(/Fastest/)).toHaveAccessibleName(/^Lap 3:/);
+});
+
 test("the digits do not re-render on another tab", async () => {
   const { switchTab, advance } = await openWithTwoLaps();
   await switchTab("Timers");

@@ -13,7 +13,7 @@ import {
   type LapRowProps,
 } from "./LapRow";
 
-const getLapKey = ({ lap }: LapRowProps) => String(lap.number);
+const getLapKey = ({ number }: Lap) => String(number);
 const renderLap = ({ item }: { item: LapRowProps }) => <LapRow {...item} />;
 
 /** Below this ratio of window width to font scale, the split and the total do not fit on one line. */
@@ -36,10 +36,10 @@ export function LapList({ laps }: { laps: Lap[] }) {
   const { width, fontScale } = useWindowDimensions();
   const isWrapped = width / fontScale < minScaledWidthForColumns;
   const rows = useMemo(
-    () => laps.map((lap) => ({ lap, t, isWrapped })).reverse(),
+    () => laps.map((lap) => ({ ...lap, t, isWrapped })).reverse(),
     [laps, t, isWrapped],
   );
-  const latestLap = rows[0]?.lap;
+  const [latestLap] = rows;
   if (!latestLap) return null;
   return (
     <FlatList

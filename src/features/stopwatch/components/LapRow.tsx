@@ -107,16 +107,16 @@ export function CurrentLapRow({
   );
 }
 
-export interface LapRowProps extends LapLayoutProps {
-  lap: Lap;
+/** Each new lap recreates every `Lap`, so its fields are separate props, which `memo` compares by value. */
+export interface LapRowProps extends Lap, LapLayoutProps {
   /** A prop, because `useTranslation` copies the i18n instance on each mount. */
   t: TFunction;
 }
 
 export const LapRow = memo(function CompletedLapRow({
-  lap,
   t,
   isWrapped,
+  ...lap
 }: LapRowProps) {
   const colors = useColors();
   const { number, splitMs, totalMs, rank } = lap;
