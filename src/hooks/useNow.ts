@@ -29,7 +29,7 @@ export function useNow(
     const nextTickAt = previousTickAt + everyMs;
     // Every row of a list ticks at the same minute. In a transition, React renders them in slices.
     const handleTick =
-      everyMs < minuteMs ? rerender : () => startTransition(rerender);
+      everyMs === minuteMs ? () => startTransition(rerender) : rerender;
     let cancelTick: (() => void) | undefined;
 
     function scheduleTick() {
