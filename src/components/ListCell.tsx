@@ -7,6 +7,7 @@ function ListCellView({
   onFocusCapture,
   children,
 }: CellRendererProps<unknown>) {
+  // `View` supports `onFocusCapture`, but its TypeScript props omit it.
   const viewProps = { style, onLayout, onFocusCapture };
   return <View {...viewProps}>{children}</View>;
 }

@@ -58,7 +58,7 @@ function lend(client: pg.PoolClient): PostgresPoolClient {
   };
 }
 
-/** Every statement is prepared, and a database that is away shows as the refusal "unavailable". */
+/** Statements with parameters are prepared. A connection failure or timeout rejects with the refusal "unavailable". */
 export function connect(url: string, poolSize: number): Database {
   const pool = createPool(url, {
     max: poolSize,

@@ -68,7 +68,7 @@ export function createHub(db: Database) {
     }
   }
 
-  function deliver(notice: Notice): void {
+  function deliverNotice(notice: Notice): void {
     if ("message" in notice) {
       const text = Buffer.from(JSON.stringify(notice.message));
       for (const profileId of notice.to) {
@@ -98,5 +98,5 @@ export function createHub(db: Database) {
     }
   }
 
-  return { signIn, remove, deliver, catchUp };
+  return { signIn, remove, deliverNotice, catchUp };
 }

@@ -13,7 +13,7 @@ const timeoutMs = 3000;
 const retryMs = 250;
 
 interface Audience {
-  deliver(notice: Notice): void;
+  deliverNotice(notice: Notice): void;
   /** Notices may have been lost. It gets this connection, since the pool's may be dead as well. */
   catchUp(client: ClientBase): Promise<void>;
 }
@@ -47,7 +47,7 @@ export async function listen(
     client.on("error", interrupt);
     client.on("notification", ({ payload = "" }) => {
       try {
-        audience.deliver(JSON.parse(payload) as Notice);
+        audience.deliverNotice(JSON.parse(payload) as Notice);
       } catch {
         log.warn("Ignored an unreadable notice");
       }
