@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import equal from "fast-deep-equal";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   SwipePressable,
@@ -12,14 +11,13 @@ import { titleOf } from "../../../core/ringing/texts";
 import { localTime } from "../../../core/time/zones";
 import { useCore } from "../../../hooks/useCore";
 import { useAttempt } from "../../../hooks/useFeedback";
-import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/theme";
 import { RosterLine } from "../../roster/components/RosterLine";
 import { useAlarmToasts } from "../hooks/useAlarmToasts";
 import { switchAlarm } from "../services/alarms";
 import type { AlarmDescription, FormatContext } from "../services/alarmText";
 import { type AlarmStatus, getStatusMessages } from "../services/status";
-import { AlarmSummary } from "./AlarmSummary";
+import { AlarmSummary, alarmSummaryStyles } from "./AlarmSummary";
 import { ExceptionLines } from "./ExceptionLines";
 import { SnoozeLine } from "./SnoozeLine";
 import { StatusLine } from "./StatusLine";
@@ -87,7 +85,7 @@ function AlarmRowBodyView({
         }}
         onPress={() => navigation.navigate("AlarmEdit", { alarmId })}
         style={({ pressed }) => [
-          styles.summary,
+          alarmSummaryStyles.container,
           pressed && { backgroundColor: colors.surfaceVariant },
         ]}
         testID="alarm-open"
@@ -110,7 +108,7 @@ function AlarmRowBodyView({
         checked={status.isSwitchedOn && !inactiveReason}
         disabled={inactiveReason !== null}
         onChange={handleSwitch}
-        style={styles.switch}
+        style={alarmSummaryStyles.switch}
         testID="alarm-switch"
       />
       <SnoozeLine formatContext={formatContext} status={status} />
@@ -129,12 +127,3 @@ function getComparableProps({ formatContext, ...props }: AlarmRowBodyProps) {
 export const AlarmRowBody = memo(AlarmRowBodyView, (previous, next) =>
   equal(getComparableProps(previous), getComparableProps(next)),
 );
-
-const styles = StyleSheet.create({
-  summary: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.md,
-  },
-  switch: { position: "absolute", top: spacing.base, right: spacing.sm },
-});

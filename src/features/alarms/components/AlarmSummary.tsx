@@ -65,8 +65,18 @@ export function AlarmSummary({
   );
 }
 
+/** For the view that contains an `AlarmSummary`, and the `Switch` that overlays it. */
+export const alarmSummaryStyles = StyleSheet.create({
+  container: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.md,
+  },
+  switch: { position: "absolute", top: spacing.base, right: spacing.sm },
+});
+
 const styles = StyleSheet.create({
-  // The margin leaves room for a switch.
+  // `marginRight` leaves room for `alarmSummaryStyles.switch`.
   time: {
     flexDirection: "row",
     flexWrap: "wrap",

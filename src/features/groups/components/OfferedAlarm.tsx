@@ -1,11 +1,13 @@
 import type { Alarm } from "@social-clock/contract";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Switch } from "../../../components/Switch";
 import { useFormat } from "../../../hooks/useFormat";
-import { spacing } from "../../../theme/spacing";
-import { AlarmSummary } from "../../alarms/components/AlarmSummary";
+import {
+  AlarmSummary,
+  alarmSummaryStyles,
+} from "../../alarms/components/AlarmSummary";
 import { StatusLine } from "../../alarms/components/StatusLine";
 import type { AlarmDescription } from "../../alarms/services/alarmText";
 
@@ -26,7 +28,7 @@ export function OfferedAlarm({
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <View style={styles.row} testID="offered-alarm">
+    <View style={alarmSummaryStyles.container} testID="offered-alarm">
       <AlarmSummary
         description={description}
         label={alarm.label}
@@ -36,25 +38,15 @@ export function OfferedAlarm({
       {!alarm.enabled && (
         <StatusLine icon="alarm-off" text={t("groups.join.off")} />
       )}
-      <View style={styles.switch}>
-        <Switch
-          label={t("groups.join.ringsForMe", {
-            alarm: `${format.time(description.time)} ${alarm.label}`.trim(),
-          })}
-          checked={checked}
-          onChange={onChange}
-          testID="offered-switch"
-        />
-      </View>
+      <Switch
+        label={t("groups.join.ringsForMe", {
+          alarm: `${format.time(description.time)} ${alarm.label}`.trim(),
+        })}
+        checked={checked}
+        onChange={onChange}
+        style={alarmSummaryStyles.switch}
+        testID="offered-switch"
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.md,
-  },
-  switch: { position: "absolute", top: spacing.base, right: spacing.sm },
-});
